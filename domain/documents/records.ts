@@ -1,0 +1,72 @@
+import type { Instant } from '../time';
+
+export interface Folder {
+  id: string;
+  boardId: string;
+  parentId: string | null;
+  name: string;
+}
+
+/** A document. Code says "paper", since Firestore and browsers both claim the other word. */
+export interface Paper {
+  id: string;
+  boardId: string;
+  folderId: string;
+  title: string;
+  currentVersion: number;
+  currentVersionId: string;
+  /** Of the current version, so that lists need no second read. */
+  sizeBytes: number;
+  pageCount: number;
+  publishedAt: Instant;
+  /** Empty means all members. */
+  accessCommitteeIds: string[];
+  visibleToLeaders: boolean;
+  meetingId: string | null;
+  /** Uploaded to a draft meeting, and hidden until that is published. */
+  heldForDraft: boolean;
+  withdrawn: boolean;
+  audience: string[];
+  recusedUserIds: string[];
+}
+
+export interface Version {
+  id: string;
+  boardId: string;
+  documentId: string;
+  version: number;
+  storageKey: string;
+  sizeBytes: number;
+  mimeType: string;
+  pageCount: number;
+  /** Read with `pageSizesOf`. */
+  pageSizes: string;
+  hasText: boolean;
+  withdrawn: boolean;
+  uploadedBy: string;
+  uploadedAt: Instant;
+}
+
+/** A run of pages' text and word boxes, stored under its version. */
+export interface TextChunk {
+  id: string;
+  firstPage: number;
+}
+
+/** Leave to put one file on the file host. Its id is the file's key. */
+export interface Upload {
+  id: string;
+  userId: string;
+  /** Null for a profile photo. */
+  boardId: string | null;
+  maxBytes: number;
+  expiresAt: Instant;
+}
+
+export interface DocumentCollections {
+  folders: Folder;
+  documents: Paper;
+  versions: Version;
+  textExtract: TextChunk;
+  uploads: Upload;
+}

@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { t } from './text';
+import { isDay, isTimeZone, isWallTime } from './time';
+
+export const TEXT_LIMITS = { name: 120, title: 200, paragraph: 5000 } as const;
+
+const trimmed = (max: number): z.ZodString =>
+  z
+    .string(t('validation.required'))
+    .trim()
+    .max(max, t('validation.tooLong', { max }));
+
+export const requiredText = (max: number): z.ZodString =>
+  trimmed(max).min(1, t('validation.required'));
+
+/** Blank and missing both become null. */
+export const optionalText = (
+  max: number,
+): z.ZodType<string | null, string | null | undefined> =>
+  trimmed(max)
+    .nullish()
+    .transform(text => text || null);
+
+/** Lets a form leave a field empty; blank and missing both become null. */
+export const orBlank = <Output>(
+  field: z.ZodType<Output, string>,
+): z.ZodType<Output | null, string | null | undefined> =>
+  z
+    .string()
+    .nullish()
+    .transform(text => text?.trim() || null)
+    .pipe(field.nullable());
+
+export const recordId = z
+  .string(t('validation.required'))
+  .min(1, t('validation.required'))
+  .regex(/^(?!__)[\w-]{1,200}$/, t('validation.id'));
+
+export const emailAddress = trimmed(254)
+  .toLowerCase()
+  .pipe(
+    z
+      .email({ pattern: z.regexes.html5Email, error: t('validation.email') })
+      .regex(/@.+\./, t('validation.email')),
+  );
+
+export const timeZone = z
+  .string(t('validation.timeZone'))
+  .refine(isTimeZone, t('validation.timeZone'));
+
+export const day = z
+  .string(t('validation.date'))
+  .refine(isDay, t('validation.date'));
+
+export const wallTime = z
+  .string(t('validation.dateTime'))
+  .refine(isWallTime, t('validation.dateTime'));
+
+/** As a number, or as typed into a text field. */
+export function wholeNumber(
+  min: number,
+  max: number,
+): z.ZodType<number, number | string> {
+  const error = t('validation.wholeNumber', { min, max });
+  return z
+    .union(
+      [z.number(), z.string().trim().regex(/^\d+$/, error).transform(Number)],
+      error,
+    )
+    .pipe(z.int(error).min(min, error).max(max, error));
+}

@@ -1,0 +1,59 @@
+import { grantsOf } from '@domain/access';
+import { NO_SIGN_IN_LIMIT } from '@domain/account/records';
+import { membershipId } from '@domain/ids';
+import type { Membership } from '@domain/people/records';
+import type { MembershipChange } from '../core/area';
+import type { Work } from '../core/Work';
+import { lifecycles } from '../lifecycles';
+import { claimsJob } from './claims';
+import { storeDirectoryCard } from './directoryCards';
+
+export type MembershipEdit = Pick<Membership, 'userId'> &
+  Partial<Omit<Membership, 'id' | 'boardId' | 'committeeIds' | 'grants'>>;
+
+/**
+ * The only way to write memberships. Seats are read from the board's committees,
+ * so store a committee first and then pass everyone who gained or lost a seat.
+ */
+export async function storeMemberships(
+  work: Work,
+  boardId: string,
+  edits: MembershipEdit[],
+): Promise<Membership[]> {
+  const committees = await work.list('committees', {
+    where: [['boardId', '==', boardId]],
+  });
+
+  async function store(edit: MembershipEdit): Promise<MembershipChange> {
+    const id = membershipId(boardId, edit.userId);
+    const before = await work.get('memberships', id);
+    const merged = {
+      role: 'member',
+      title: '',
+      status: 'active',
+      ...NO_SIGN_IN_LIMIT,
+      ...before,
+      ...edit,
+    } as const;
+    const committeeIds = committees
+      .filter(({ seats }) => seats.some(seat => seat.userId === edit.userId))
+      .map(committee => committee.id);
+    const after = work.set('memberships', {
+      ...merged,
+      id,
+      boardId,
+      committeeIds,
+      votes:
+        merged.role !== 'leader' && (merged.votes ?? merged.role === 'member'),
+      grants: grantsOf({ ...merged, committeeIds }),
+    });
+    await storeDirectoryCard(work, after);
+    if (before?.status !== after.status) claimsJob.enqueue(work, edit.userId);
+    return { before, after };
+  }
+
+  const changes = await Promise.all(edits.map(store));
+  for (const lifecycle of lifecycles)
+    await lifecycle.membershipsChanged?.(work, boardId, changes);
+  return changes.map(({ after }) => after);
+}

@@ -1,0 +1,3 @@
+import type { Lifecycle } from '../core/area';
+
+export const surveysLifecycle: Lifecycle = {};
