@@ -1,0 +1,88 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent, useState } from 'react';
+import {
+  get,
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type Resolver,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { t } from '@domain/text';
+import { useExplain } from './useAction';
+
+export interface SchemaForm<
+  Values extends FieldValues,
+> extends UseFormReturn<Values> {
+  submit(): Promise<void>;
+  /** Why the last try failed. What was typed stays as it is. */
+  failure: string | null;
+  saving: boolean;
+  /** Whether leaving now would lose something. */
+  unsaved: boolean;
+}
+
+interface Options<Values extends FieldValues, Parsed, Result> {
+  schema: z.ZodType<Parsed, Values>;
+  defaults: NoInfer<Values>;
+  /** A server action takes `values`, as typed, and parses them again with the same schema. */
+  save(values: NoInfer<Values>, parsed: NoInfer<Parsed>): Promise<Result>;
+  onSaved?(result: Result): void;
+}
+
+/** The one way to build a form. */
+export function useSchemaForm<Values extends FieldValues, Parsed, Result>({
+  schema,
+  defaults,
+  save,
+  onSaved,
+}: Options<Values, Parsed, Result>): SchemaForm<Values> {
+  const explain = useExplain();
+  const form = useForm<Values>({
+    defaultValues: defaults as DefaultValues<Values>,
+    resolver: zodResolver(schema as z.ZodType<FieldValues, Values>, undefined, {
+      raw: true,
+    }) as Resolver<Values>,
+  });
+  const [failure, setFailure] = useState<string | null>(null);
+  const [outcome, setOutcome] = useState<{ result: Result } | null>(null);
+
+  // After a render, so that the guard against leaving is lifted before `onSaved` navigates.
+  const finish = useEffectEvent((result: Result) => onSaved?.(result));
+  useEffect(() => {
+    if (outcome) finish(outcome.result);
+  }, [outcome]);
+
+  const submit = form.handleSubmit(
+    async values => {
+      setFailure(null);
+      try {
+        const result = await save(values, schema.parse(values));
+        form.reset(values);
+        setOutcome({ result });
+      } catch (error) {
+        const { message, field } = explain(error);
+        const isField = field !== undefined && get(values, field) !== undefined;
+        if (isField)
+          form.setError(
+            field as Path<Values>,
+            { message },
+            { shouldFocus: true },
+          );
+        setFailure(message);
+      }
+    },
+    () => setFailure(t('validation.checkFields')),
+  );
+
+  const { isSubmitting, isDirty } = form.formState;
+  return {
+    ...form,
+    submit: () => submit(),
+    failure,
+    saving: isSubmitting,
+    unsaved: isDirty,
+  };
+}

@@ -1,0 +1,4 @@
+import type { HomeRoutes } from '@typings/routes/home';
+import type { ScreenTable } from '../screenTable';
+
+export const homeScreens: ScreenTable<HomeRoutes> = {};

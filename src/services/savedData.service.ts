@@ -1,0 +1,92 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { StoredRecord } from '@domain/collections';
+import type { OutboxEntry } from '@typings/outbox';
+import type { Source } from '@typings/source';
+import type { DeviceMemory } from './deviceMemory.service';
+import { withUnsent, type SourceData } from './overlay';
+import { scopeOf } from './scope';
+
+interface Saved {
+  source: Source;
+  data: SourceData;
+}
+
+export interface SavedData {
+  queryClient: QueryClient;
+  read(key: string): SourceData | undefined;
+  write(key: string, source: Source, data: SourceData): void;
+  /** Adds a sent write to the saved lists that it belongs in, listened to or not. */
+  absorb(entry: OutboxEntry): void;
+  /** Drops a record, and all that hangs on it, from everything saved in a scope. */
+  forget(scope: string, recordId: string): void;
+  /** Removes everything under a person's or a board's scope, drafts included. */
+  purge(scope: string): void;
+}
+
+const recordsIn = (scope: string): string => `${scope}/records`;
+
+export function savedKey(userId: string, source: Source): string {
+  const name =
+    'id' in source
+      ? source.id
+      : (source.savedAs ??
+        JSON.stringify([source.where, source.orderBy, source.limit]));
+  return `${recordsIn(scopeOf(userId, source.boardId))}/${source.collection}/${source.parentId ?? ''}/${name}`;
+}
+
+/** TanStack Query, persisted one query at a time so that a change rewrites only itself. */
+export function createSavedData(memory: DeviceMemory): SavedData {
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { gcTime: Infinity, staleTime: Infinity } },
+  });
+
+  function write(key: string, source: Source, data: SourceData): void {
+    queryClient.setQueryData([key], data);
+    // An outdated copy could show a title that is now hidden.
+    if (!memory.write(key, { source, data })) memory.remove(key);
+  }
+
+  function revise(
+    folder: string,
+    change: (saved: Saved, key: string) => SourceData,
+  ): void {
+    for (const key of memory.keysUnder(folder)) {
+      const saved = memory.read<Saved>(key);
+      if (!saved?.source) continue;
+      const data = change(saved, key);
+      if (data !== saved.data) write(key, saved.source, data);
+    }
+  }
+
+  return {
+    queryClient,
+    write,
+    read: key =>
+      queryClient.getQueryData<SourceData>([key]) ??
+      memory.read<Saved>(key)?.data,
+    absorb(entry) {
+      const folder = `${recordsIn(scopeOf(entry.userId, entry.record.boardId))}/${entry.collection}`;
+      revise(folder, ({ source, data }) => withUnsent(source, data, [entry]));
+    },
+    forget(scope, recordId) {
+      const isLost = (
+        record: StoredRecord & { documentId?: string },
+      ): boolean => record.id === recordId || record.documentId === recordId;
+      revise(recordsIn(scope), ({ data }, key) => {
+        if (!Array.isArray(data))
+          return data && (key.includes(recordId) || isLost(data)) ? null : data;
+        if (key.includes(recordId)) return [];
+        return data.some(isLost)
+          ? data.filter(record => !isLost(record))
+          : data;
+      });
+    },
+    purge(scope) {
+      memory.keysUnder(scope).forEach(memory.remove);
+      queryClient.removeQueries({
+        predicate: ({ queryKey }) =>
+          String(queryKey[0]).startsWith(`${scope}/`),
+      });
+    },
+  };
+}

@@ -1,0 +1,5 @@
+export type AccountRoutes = {
+  Notifications: undefined;
+  Settings: undefined;
+  AuditLog: undefined;
+};

@@ -1,0 +1,4 @@
+export type CompareRoutes = {
+  Compare: { documentId: string; fromVersionId?: string; toVersionId?: string };
+  Search: undefined;
+};

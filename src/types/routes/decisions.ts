@@ -1,0 +1,5 @@
+export type DecisionsRoutes = {
+  Resolutions: undefined;
+  Resolution: { resolutionId: string };
+  Interests: undefined;
+};

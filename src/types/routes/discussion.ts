@@ -1,0 +1,6 @@
+import type { ThreadSubject } from '@domain/discussion/records';
+
+export type DiscussionRoutes = {
+  Thread: { subjectType: ThreadSubject; subjectId: string };
+  Announcements: undefined;
+};

@@ -1,0 +1,4 @@
+export type DocumentsRoutes = {
+  Paper: { documentId: string };
+  Upload: { meetingId?: string; folderId?: string; documentId?: string };
+};

@@ -1,0 +1,6 @@
+export type MeetingsRoutes = {
+  Meeting: { meetingId: string };
+  MeetingEditor: { meetingId?: string };
+  Agenda: { meetingId: string };
+  AgendaItem: { meetingId: string; agendaItemId: string };
+};

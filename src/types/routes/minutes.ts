@@ -1,0 +1,1 @@
+export type MinutesRoutes = { Minutes: { meetingId: string } };

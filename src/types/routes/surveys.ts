@@ -1,0 +1,4 @@
+export type SurveysRoutes = {
+  Surveys: undefined;
+  Survey: { surveyId: string };
+};

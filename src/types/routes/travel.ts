@@ -1,0 +1,4 @@
+export type TravelRoutes = {
+  Travel: { meetingId: string };
+  TravelRoster: { meetingId: string };
+};
