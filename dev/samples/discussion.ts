@@ -1,0 +1,2 @@
+// SEAM
+export async function sampleDiscussion(): Promise<void> {}

@@ -1,0 +1,20 @@
+import './test/support/stack';
+import { defineConfig } from '@playwright/test';
+import { appUrl, chromiumOptions, PHONE } from './test/support/chromium';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  outputDir: '.local/playwright',
+  workers: 2,
+  retries: 0,
+  timeout: 150_000,
+  expect: { timeout: 30_000 },
+  reporter: 'list',
+  use: {
+    ...PHONE,
+    baseURL: appUrl,
+    launchOptions: chromiumOptions(),
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,61 @@
+import { controlPort } from './support/ports';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { HOST } from '../dev/addresses';
+import { exitWithMessage, startStack } from '../dev/stack/stack';
+import { appUrl, chromiumOptions } from './support/chromium';
+
+/** Lets a test kill a real server and bring it back. */
+function offerControl(services) {
+  createServer((request, response) => {
+    const [, verb, name] = request.url.split('/');
+    (verb === 'stop'
+      ? services[name].stop('SIGKILL')
+      : services[name].start()
+    ).then(
+      () => response.end(),
+      error => response.writeHead(500).end(error.message),
+    );
+  }).listen(controlPort, HOST);
+}
+
+async function passes(tool, ...args) {
+  const [code] = await once(
+    spawn(`node_modules/.bin/${tool}`, args, { stdio: 'inherit' }),
+    'exit',
+  );
+  return code === 0;
+}
+
+async function main() {
+  const stackOnly = process.argv.includes('--stack-only');
+  chromiumOptions();
+  const stack = await startStack({
+    fresh: true,
+    keepData: false,
+    app: stackOnly ? 'live' : 'built',
+  });
+  offerControl(stack.services);
+  if (stackOnly)
+    return console.log(
+      `The test stack is running at ${appUrl} (process ${process.pid}).`,
+    );
+
+  process.exitCode = 1;
+  const results = [
+    await passes('jest', '--selectProjects', 'unit'),
+    await passes(
+      'jest',
+      '--selectProjects',
+      'server',
+      '--runInBand',
+      '--forceExit',
+    ),
+    await passes('playwright', 'test'),
+  ];
+  await stack.stop();
+  process.exit(results.every(Boolean) ? 0 : 1);
+}
+
+main().catch(exitWithMessage);
