@@ -9,6 +9,10 @@ export const people = {
     unreachable: "Can't reach sign-in, retry",
     tooManyTries: 'Too many tries. Wait a few minutes, or reset your password.',
   },
+  errors: {
+    lastAdministrator:
+      '{{board}} needs an administrator. Name another one first.',
+  },
   switcher: {
     title: 'Your boards',
     empty: 'You are not on any board yet. Ask your secretary for an invite.',

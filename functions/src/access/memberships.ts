@@ -1,5 +1,5 @@
 import { grantsOf } from '@domain/access';
-import { NO_SIGN_IN_LIMIT } from '@domain/account/records';
+import { NO_SIGN_IN_LIMIT, type SignInLimit } from '@domain/account/records';
 import { membershipId } from '@domain/ids';
 import type { Membership } from '@domain/people/records';
 import type { MembershipChange } from '../core/area';
@@ -10,6 +10,18 @@ import { storeDirectoryCard } from './directoryCards';
 
 export type MembershipEdit = Pick<Membership, 'userId'> &
   Partial<Omit<Membership, 'id' | 'boardId' | 'committeeIds' | 'grants'>>;
+
+/** A sign-in that was ended stays ended on a board that the person joins, or joins again. */
+async function limitOnJoining(
+  work: Work,
+  userId: string,
+  earlier: SignInLimit | null,
+): Promise<SignInLimit> {
+  const own = (await work.get('accounts', userId)) ?? NO_SIGN_IN_LIMIT;
+  const { signInsValidFrom, keptSignIn } =
+    earlier && earlier.signInsValidFrom > own.signInsValidFrom ? earlier : own;
+  return { signInsValidFrom, keptSignIn };
+}
 
 /**
  * The only way to write memberships. Seats are read from the board's committees,
@@ -27,12 +39,16 @@ export async function storeMemberships(
   async function store(edit: MembershipEdit): Promise<MembershipChange> {
     const id = membershipId(boardId, edit.userId);
     const before = await work.get('memberships', id);
+    const limit =
+      before?.status === 'active'
+        ? before
+        : await limitOnJoining(work, edit.userId, before);
     const merged = {
       role: 'member',
       title: '',
       status: 'active',
-      ...NO_SIGN_IN_LIMIT,
       ...before,
+      ...limit,
       ...edit,
     } as const;
     const committeeIds = committees

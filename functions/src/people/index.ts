@@ -1,3 +1,4 @@
 import type { Area } from '../core/area';
+import { purgeInboxJob } from './removal';
 
-export const peopleArea: Area = { actions: [] };
+export const peopleArea: Area = { actions: [], jobs: [purgeInboxJob] };
