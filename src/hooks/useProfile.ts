@@ -1,0 +1,10 @@
+import type { User } from '@domain/account/records';
+import type { Live } from '@typings/live';
+import { useRecord } from './useLive';
+import { useUserId } from './useSession';
+
+/** The signed-in person's own profile, with or without a board. */
+export function useProfile(): Live<User | null> {
+  const id = useUserId();
+  return useRecord(id ? { boardId: null, collection: 'users', id } : null);
+}

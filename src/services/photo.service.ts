@@ -1,0 +1,18 @@
+import { photoKeyOfCard } from '@domain/fileKeys';
+import type { DirectoryCard } from '@domain/people/records';
+import type { Services } from './services';
+
+/** The device's copy of a card's photo. A photo that was replaced or removed goes from the device too. */
+export async function photoUriOf(
+  { platform: { downloads, fileStore } }: Services,
+  scope: string,
+  card: DirectoryCard,
+): Promise<string | null> {
+  const key = photoKeyOfCard(card.id);
+  const path = `${scope}/${key}/${card.photoKey}`;
+  const saved = card.photoKey && (await downloads.find(path));
+  if (saved) return saved.uri;
+  await downloads.remove(`${scope}/${key}`);
+  if (!card.photoKey) return null;
+  return (await downloads.keep(path, await fileStore.get(key))).uri;
+}
