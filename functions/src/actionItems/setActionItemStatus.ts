@@ -1,0 +1,32 @@
+import { setActionItemStatus } from '@domain/actionItems/contracts';
+import { isOutstanding, statusChange } from '@domain/actionItems/due';
+import { membershipId } from '@domain/ids';
+import { boardAction } from '../core/action';
+import { tellOwner } from './tellOwner';
+
+/** For administrators. Owners write the status of their own items themselves. */
+export const setActionItemStatusAction = boardAction(setActionItemStatus, {
+  allow: 'admin',
+  target: (reader, { actionItemId }) =>
+    reader.require('actionItems', actionItemId),
+  audit: ({ target }) => target.title,
+  async run({ work, caller, target, input: { status } }) {
+    if (status === target.status) return;
+    const item = work.set('actionItems', {
+      ...target,
+      ...statusChange(status, work.now),
+    });
+    if (status === 'cancelled')
+      await tellOwner(work, item, 'cancelled', caller.userId);
+    else if (isOutstanding(item) && !isOutstanding(target)) {
+      const owner = await work.get(
+        'memberships',
+        membershipId(item.boardId, item.ownerUserId ?? ''),
+      );
+      // A closed item keeps the name of an owner who has left; an open one needs another.
+      if (owner?.status === 'active')
+        await tellOwner(work, item, 'reopened', caller.userId);
+      else work.set('actionItems', { ...item, ownerUserId: null });
+    }
+  },
+});
