@@ -1,3 +1,73 @@
-import type { Lifecycle } from '../core/area';
+import type { Resolution } from '@domain/decisions/records';
+import { barToVoting } from '@domain/decisions/voting';
+import { t } from '@domain/text';
+import { activeMembers } from '../access/members';
+import type { Lifecycle, MembershipChange } from '../core/area';
+import { notify } from '../core/notify';
+import { eraseAll, type Work } from '../core/Work';
+import { interestsOf } from './interests';
+import { noticeAbout } from './notices';
+import { refreshVotes, rollCallFor } from './votes';
 
-export const decisionsLifecycle: Lifecycle = {};
+/** The list of voters is fixed, so losing one is for the administrators to put right. */
+async function followVoters(
+  work: Work,
+  resolution: Resolution,
+  changes: MembershipChange[],
+): Promise<void> {
+  await refreshVotes(work, resolution);
+  const rollCall = await rollCallFor(work, resolution);
+  const lostVoter = changes.some(
+    ({ before, after }) =>
+      before &&
+      !barToVoting(resolution, before, rollCall) &&
+      barToVoting(resolution, after, rollCall),
+  );
+  if (!lostVoter) return;
+  const adminIds = (await activeMembers(work, resolution.boardId))
+    .filter(({ role }) => role === 'admin')
+    .map(({ userId }) => userId);
+  await notify(work, adminIds, {
+    ...noticeAbout(resolution, {
+      title: t('decisions.notices.voterLeft', { title: resolution.title }),
+      body: t('decisions.voterLeftNote'),
+    }),
+    key: `voterLeft_${resolution.id}`,
+  });
+}
+
+export const decisionsLifecycle: Lifecycle = {
+  async membershipsChanged(work, boardId, changes) {
+    for (const { after } of changes) {
+      if (after.status !== 'removed') continue;
+      for (const { id } of await interestsOf(work, after))
+        work.delete('interests', id);
+    }
+    const open = await work.list('resolutions', {
+      where: [
+        ['boardId', '==', boardId],
+        ['status', '==', 'open'],
+      ],
+    });
+    for (const resolution of open)
+      await followVoters(work, resolution, changes);
+  },
+
+  async usesCommittee(work, committeeId) {
+    const found = await work.list('resolutions', {
+      where: [['committeeId', '==', committeeId]],
+      limit: 1,
+    });
+    return found.length > 0;
+  },
+
+  /** Votes, roll calls and the bare fact of a recusal stay: decisions rest on them. */
+  async eraseUser(userId) {
+    const theirs = ['userId', '==', userId] as const;
+    await Promise.all([
+      eraseAll('interests', { where: [theirs] }),
+      eraseAll('declarations', { where: [theirs] }),
+      eraseAll('votes', { where: [theirs, ['choice', '==', null]] }),
+    ]);
+  },
+};

@@ -1,0 +1,46 @@
+import { canSee, type Viewer } from '../access';
+import type { Instant } from '../time';
+import { isAttending } from './quorum';
+import type { Decision, Resolution, RollCall } from './records';
+
+export const voteId = (resolutionId: string, userId: string): string =>
+  `${resolutionId}_${userId}`;
+
+export const isWritten = ({
+  meetingId,
+}: Pick<Resolution, 'meetingId'>): boolean => meetingId === null;
+
+export const isDecided = (resolution: Resolution): resolution is Decision =>
+  resolution.status === 'decided';
+
+/** A vote closes by the clock, before the sweep stores its outcome. */
+export const isVotingOpen = (
+  { status, deadline }: Pick<Resolution, 'status' | 'deadline'>,
+  now: Instant,
+): boolean => status === 'open' && (deadline === null || now < deadline);
+
+export const eligibleIds = ({
+  voterIds,
+  recusedUserIds,
+}: Pick<Resolution, 'voterIds' | 'recusedUserIds'>): string[] =>
+  voterIds.filter(id => !recusedUserIds.includes(id));
+
+export type VotingBar = 'recused' | 'notVoter' | 'notPresent';
+
+/** What keeps a person from voting on an open resolution; null when nothing does. */
+export function barToVoting(
+  resolution: Resolution,
+  person: Viewer,
+  rollCall: RollCall | null,
+): VotingBar | null {
+  if (resolution.recusedUserIds.includes(person.userId)) return 'recused';
+  if (
+    !resolution.voterIds.includes(person.userId) ||
+    person.role === 'leader' ||
+    !canSee(person, resolution)
+  )
+    return 'notVoter';
+  return isWritten(resolution) || isAttending(rollCall?.presence[person.userId])
+    ? null
+    : 'notPresent';
+}

@@ -1,0 +1,104 @@
+import type { z } from 'zod';
+import * as contracts from '@domain/decisions/contracts';
+import type { Resolution } from '@domain/decisions/records';
+import { Refusal } from '@domain/Refusal';
+import { t } from '@domain/text';
+import { placeOf, toInstant } from '@domain/time';
+import { refreshPapers } from '../access/papers';
+import { boardAction, namedBoard } from '../core/action';
+import type { Work } from '../core/Work';
+import { newDraft } from './drafts';
+import { requireDraft, requireMeetingAhead } from './guards';
+
+type Input = z.output<typeof contracts.saveResolution.input>;
+type Setting = Pick<
+  Resolution,
+  | 'meetingId'
+  | 'agendaItemId'
+  | 'committeeId'
+  | 'deadline'
+  | 'threshold'
+  | 'recusedUserIds'
+>;
+
+async function onAgenda(
+  work: Work,
+  { boardId, threshold = 'majority' }: Input,
+  agendaItemId: string,
+): Promise<Setting> {
+  const { meetingId, recusedUserIds } = await work.requireOnBoard(
+    'agendaItems',
+    agendaItemId,
+    boardId,
+  );
+  requireMeetingAhead(await work.require('meetings', meetingId));
+  return {
+    meetingId,
+    agendaItemId,
+    // The meeting may still change hands, so opening the vote fills this in.
+    committeeId: null,
+    deadline: null,
+    threshold,
+    recusedUserIds,
+  };
+}
+
+async function inWriting(
+  work: Work,
+  { boardId, committeeId, deadline: wall, threshold = 'unanimous' }: Input,
+  recusedUserIds: string[],
+): Promise<Setting> {
+  const badDeadline = (message: string): Refusal =>
+    new Refusal(message, { code: 'invalid-argument', field: 'deadline' });
+  if (committeeId)
+    await work.requireOnBoard('committees', committeeId, boardId);
+  if (!wall) throw badDeadline(t('validation.dateTime'));
+  const { timeZone } = await work.require('boards', boardId);
+  const deadline = toInstant(wall, timeZone);
+  if (deadline === null)
+    throw badDeadline(t('validation.skippedTime', { zone: placeOf(timeZone) }));
+  if (deadline <= work.now)
+    throw badDeadline(t('decisions.errors.deadlinePassed'));
+  return {
+    meetingId: null,
+    agendaItemId: null,
+    committeeId,
+    deadline,
+    threshold,
+    recusedUserIds,
+  };
+}
+
+export const saveResolution = boardAction(contracts.saveResolution, {
+  allow: 'admin',
+  target: namedBoard,
+  audit: ({ input }) => input.title,
+  async run({ work, input, boardId }) {
+    const before = input.resolutionId
+      ? await work.requireOnBoard('resolutions', input.resolutionId, boardId)
+      : null;
+    if (before) requireDraft(before);
+    const documentIds = [...new Set(input.documentIds)];
+    await Promise.all(
+      documentIds.map(id => work.requireOnBoard('documents', id, boardId)),
+    );
+
+    const { agendaItemId } = before ?? input;
+    const content = {
+      title: input.title,
+      text: input.text,
+      documentIds,
+      ...(await (agendaItemId
+        ? onAgenda(work, input, agendaItemId)
+        : inWriting(work, input, before?.recusedUserIds ?? []))),
+    };
+    const { id } = work.set(
+      'resolutions',
+      before
+        ? { ...before, ...content }
+        : newDraft(work, { ...content, boardId, replacesId: null }),
+    );
+    await refreshPapers(work, [...documentIds, ...(before?.documentIds ?? [])]);
+    return { resolutionId: id };
+  },
+});
