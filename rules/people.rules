@@ -13,3 +13,7 @@
     match /directory/{id} {
       allow read: if onBoard(resource.data.boardId);
     }
+
+    match /invitations/{id} {
+      allow read: if isAdmin(resource.data.boardId);
+    }

@@ -16,9 +16,7 @@ export function SignInScreen(): ReactElement {
     save: (_typed, parsed) => signIn(parsed),
   });
   return (
-    <SignInFrame
-      title={`${t('people.signIn.titleLead')} ${t('common.appName')}`}
-    >
+    <SignInFrame title={t('people.signIn.title')}>
       <TextField
         control={form.control}
         name="email"
