@@ -29,7 +29,7 @@ export interface Annotation {
   /** From 1. */
   page: number;
   kind: Geometry['kind'];
-  /** A `Geometry` as JSON, which lets the rules bound its size. */
+  /** A `Geometry` as JSON, which lets the rules bound its size. Empty once deleted. */
   geometry: string;
   color: MarkColor;
   text: string | null;
@@ -65,8 +65,13 @@ export interface ReadMark {
   version: number;
   versionId: string;
   page: number;
+  /** The pages of that version that they have viewed. */
+  pagesViewed: number[];
   updatedAt: Instant;
 }
+
+export const readMarkId = (documentId: string, userId: string): string =>
+  `${documentId}_${userId}`;
 
 export interface ReaderCollections {
   annotations: Annotation;
