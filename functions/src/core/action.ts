@@ -45,43 +45,48 @@ export function boardAction<
   definition: BoardRules<z.output<Schema>, Target> &
     Steps<z.output<Schema>, OnBoard<Target>, Prepared, NoInfer<Result>>,
 ): Action<Schema, Result> {
-  return buildAction<Schema, Result, OnBoard<Target>, Prepared>(contract, {
-    async authorize(reader, input, identity) {
-      if (!identity) throw signedOut();
-      const target = await definition.target(reader, input);
-      const caller = await reader.get(
-        'memberships',
-        membershipId(target.boardId, identity.userId),
-      );
-      if (caller?.status !== 'active') throw notFound();
-      if (!isSignInValid(caller, identity.authTime)) throw signedOut();
-      if (definition.allow === 'admin' && caller.role !== 'admin') {
-        throw new Refusal(t('errors.adminsOnly'), {
-          code: 'permission-denied',
-        });
-      }
-      return { target, boardId: target.boardId, caller };
+  const action = buildAction<Schema, Result, OnBoard<Target>, Prepared>(
+    contract,
+    {
+      async authorize(reader, input, identity) {
+        if (!identity) throw signedOut();
+        const target = await definition.target(reader, input);
+        const caller = await reader.get(
+          'memberships',
+          membershipId(target.boardId, identity.userId),
+        );
+        if (caller?.status !== 'active') throw notFound();
+        if (!isSignInValid(caller, identity.authTime)) throw signedOut();
+        if (definition.allow === 'admin' && caller.role !== 'admin') {
+          throw new Refusal(t('errors.adminsOnly'), {
+            code: 'permission-denied',
+          });
+        }
+        return { target, boardId: target.boardId, caller };
+      },
+      repeatable: definition.repeatable,
+      prepare: definition.prepare,
+      async run(context) {
+        const result = await definition.run(context);
+        if (definition.audit) {
+          const note = definition.audit(context);
+          context.work.set('auditLog', {
+            id: newId(),
+            boardId: context.boardId,
+            actorId: context.caller.userId,
+            subject: subjectOf(contract.name),
+            action: contract.name,
+            at: context.work.now,
+            ...(typeof note === 'string'
+              ? { title: note, aboutUserId: null }
+              : { title: note.title ?? '', aboutUserId: note.aboutUserId }),
+          });
+        }
+        return result;
+      },
     },
-    prepare: definition.prepare,
-    async run(context) {
-      const result = await definition.run(context);
-      if (definition.audit) {
-        const note = definition.audit(context);
-        context.work.set('auditLog', {
-          id: newId(),
-          boardId: context.boardId,
-          actorId: context.caller.userId,
-          subject: subjectOf(contract.name),
-          action: contract.name,
-          at: context.work.now,
-          ...(typeof note === 'string'
-            ? { title: note, aboutUserId: null }
-            : { title: note.title ?? '', aboutUserId: note.aboutUserId }),
-        });
-      }
-      return result;
-    },
-  });
+  );
+  return { ...action, audited: definition.audit !== null };
 }
 
 /** An action on the signed-in person's own account. */

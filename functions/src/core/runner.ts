@@ -17,6 +17,8 @@ export interface Identity {
 }
 
 export interface Steps<Input, Permit, Prepared, Result> {
+  /** For an export: it changes nothing, so a repeat runs again and its result is not kept. */
+  repeatable?: boolean;
   /** Slow or outside work, done once the caller is allowed and before the transaction. */
   prepare?(context: Permit & { input: Input }): Promise<Prepared>;
   run(
@@ -42,6 +44,7 @@ export interface Action<
   Result = unknown,
 > {
   contract: Contract<Schema, Result>;
+  audited?: boolean;
   perform(
     identity: Identity | null,
     input: z.input<Schema>,
@@ -75,6 +78,7 @@ export function buildAction<Schema extends z.ZodType, Result, Permit, Prepared>(
     authorize,
     prepare,
     run,
+    repeatable,
   }: Definition<z.output<Schema>, Permit, Prepared, Result>,
 ): Action<Schema, Result> {
   async function perform(
@@ -113,6 +117,7 @@ export function buildAction<Schema extends z.ZodType, Result, Permit, Prepared>(
       if ('receipt' in admission)
         return replay<Result>(admission.receipt, contract.name);
       const result = await run({ ...admission.permit, input, prepared, work });
+      if (repeatable) return result;
       work.set('receipts', {
         id: receiptId,
         userId,
