@@ -1,15 +1,31 @@
 // Packages that ship only ES modules, which Babel must convert.
 const ES_MODULES = 'fast-check|pure-rand|@noble';
+const PHONE_MODULES =
+  '[^/]*react-native[^/]*|@react-navigation|@shopify|@sentry|@?firebase|@reduxjs|immer|react-redux|standard-navigation';
 
-const onNode = (displayName, folders) => ({
+const project = (displayName, folders, converted) => ({
   displayName,
-  testEnvironment: 'node',
-  testMatch: folders.map(folder => `<rootDir>/test/${folder}/**/*.test.ts`),
-  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES})/)`],
+  testMatch: folders.map(
+    folder => `<rootDir>/test/${folder}/**/*.test.{ts,tsx}`,
+  ),
+  transformIgnorePatterns: [`/node_modules/(?!(${converted})/)`],
   modulePathIgnorePatterns: ['<rootDir>/.local/'],
 });
 
 module.exports = {
   testTimeout: 90_000,
-  projects: [onNode('unit', ['unit']), onNode('server', ['rules', 'server'])],
+  projects: [
+    project('unit', ['unit'], ES_MODULES),
+    project('server', ['rules', 'server'], ES_MODULES),
+    {
+      ...project('phone', ['phone'], `${ES_MODULES}|${PHONE_MODULES}`),
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      transform: { '\\.mjs$': 'babel-jest' },
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/test/phone/support/nativeModules.ts',
+      ],
+    },
+  ],
 };

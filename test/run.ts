@@ -44,7 +44,7 @@ async function main() {
 
   process.exitCode = 1;
   const results = [
-    await passes('jest', '--selectProjects', 'unit'),
+    await passes('jest', '--selectProjects', 'unit', 'phone', '--forceExit'),
     await passes(
       'jest',
       '--selectProjects',

@@ -46,14 +46,17 @@ export async function pickPhoto(): Promise<PickedFile | null> {
   };
 }
 
+function addressOf(item: Shareable): string {
+  if ('file' in item) return item.file.uri;
+  return 'text' in item
+    ? toLocalFile(new Blob([item.text], { type: item.mimeType })).uri
+    : `data:${item.mimeType};base64,${item.base64}`;
+}
+
 /** A download stands in for the share sheet. */
 export async function share(item: Shareable): Promise<void> {
-  const { uri } =
-    'file' in item
-      ? item.file
-      : toLocalFile(new Blob([item.text], { type: item.mimeType }));
   Object.assign(document.createElement('a'), {
-    href: uri,
+    href: addressOf(item),
     download: item.name,
   }).click();
 }

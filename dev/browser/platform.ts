@@ -3,6 +3,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { hostAccessFor } from '@services/firebase.service';
 import type { Platform } from '@typings/platform';
 import { portsAt, urlAt } from '../addresses';
+import { consoleReporter } from '../consoleReporter';
 import { emulatedFirebase } from '../emulatedFirebase';
 import { createLocalNotifier } from '../localNotifier';
 import { devSignOn } from '../signOn/settings';
@@ -36,10 +37,7 @@ export function createBrowserPlatform(): Platform {
       firebase,
       async () => (await Notification.requestPermission()) === 'granted',
     ),
-    crashReporter: {
-      capture: (error, source) =>
-        console[source === 'sync' ? 'warn' : 'error'](`[${source}]`, error),
-    },
+    crashReporter: consoleReporter,
     signOn: devSignOn(ports),
     watchConnection(listener) {
       const report = (): void => listener(navigator.onLine);

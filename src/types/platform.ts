@@ -44,7 +44,7 @@ export interface DateInputProps {
 }
 
 export type Shareable = { name: string; mimeType: string } & (
-  { text: string } | { file: LocalFile }
+  { text: string } | { base64: string } | { file: LocalFile }
 );
 
 /** All that differs between phones and the browser. An entry point builds it. */
@@ -61,7 +61,7 @@ export interface Platform {
   watchConnection(listener: (online: boolean) => void): void;
   /** Empty when cancelled. */
   pickFiles(): Promise<PickedFile[]>;
-  /** A JPEG of at most 512 pixels a side; null when cancelled. */
+  /** A JPEG or PNG of at most 512 pixels a side; null when cancelled. */
   pickPhoto(): Promise<PickedFile | null>;
   /** Opens the share sheet, which also prints. Cancelling is not an error. */
   share(item: Shareable): Promise<void>;

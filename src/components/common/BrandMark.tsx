@@ -10,7 +10,7 @@ export function BrandMark({ size }: BrandMarkProps): ReactElement {
   return (
     <Svg width={size} height={size} viewBox="0 0 64 64" aria-hidden>
       <Path
-        d="M5 42c9-3 18-2 25.500 3v13C23 53 14 52 5 55zM59 42c-9-3-18-2-25.500 3v13C41 53 50 52 59 55z"
+        d="M5 42c9-3 18-2 25.5 3v13C23 53 14 52 5 55zM59 42c-9-3-18-2-25.5 3v13C41 53 50 52 59 55z"
         fill={colors.navy}
       />
       <G transform="rotate(-52 24 18)" fill={colors.gold}>

@@ -1,0 +1,6 @@
+import type { CrashReporter } from '@typings/platform';
+
+export const consoleReporter: CrashReporter = {
+  capture: (error, source) =>
+    console[source === 'sync' ? 'warn' : 'error'](`[${source}]`, error),
+};
