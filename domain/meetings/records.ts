@@ -17,13 +17,22 @@ export interface Meeting {
   rsvpDeadline: Instant | null;
   status: MeetingStatus;
   publishedAt: Instant | null;
+  /** When an administrator tapped "Start"; null for a meeting that the clock started. */
+  startedAt: Instant | null;
+  /** Whoever joins the board or committee later is invited too. */
+  invitesEveryone: boolean;
   attendeeIds: string[];
   /** Attendees of a committee's meeting who have no seat on it. */
   guestUserIds: string[];
   audience: string[];
+  /** The SEQUENCE of the last calendar file sent. */
+  calendarSequence: number;
+  /** When those who have not answered are reminded; null once they were. */
+  remindAt: Instant | null;
 }
 
-export type Rsvp = 'pending' | 'yes' | 'no' | 'maybe';
+export const RSVPS = ['yes', 'no', 'maybe', 'pending'] as const;
+export type Rsvp = (typeof RSVPS)[number];
 
 /** Stored under its meeting; its id is the attendee's. */
 export interface Attendance {
@@ -36,7 +45,13 @@ export interface Attendance {
   updatedAt: Instant;
 }
 
-export type AgendaStatus = 'pending' | 'discussing' | 'done' | 'deferred';
+export const AGENDA_STATUSES = [
+  'pending',
+  'discussing',
+  'done',
+  'deferred',
+] as const;
+export type AgendaStatus = (typeof AGENDA_STATUSES)[number];
 
 export interface AgendaItem {
   id: string;
@@ -49,6 +64,12 @@ export interface AgendaItem {
   status: AgendaStatus;
   documentIds: string[];
   recusedUserIds: string[];
+  /** Set while the item is being discussed. */
+  discussingSince: Instant | null;
+  /** Milliseconds of discussion before that. */
+  timeUsed: number;
+  /** The item of an earlier meeting that this one carries on. */
+  copiedFromId: string | null;
 }
 
 export interface MeetingCollections {
