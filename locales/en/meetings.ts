@@ -65,8 +65,6 @@ export const meetings = {
     minutesApproved:
       'The minutes are approved, so the agenda can no longer change.',
     agendaFull: 'An agenda has at most {{max}} items.',
-    hasResolution:
-      'This item has a resolution, so it cannot be deleted. Defer it instead.',
     notDeferred: 'That item is no longer waiting for a meeting.',
     state: {
       draft: 'This meeting is still a draft. Publish it first.',

@@ -7,6 +7,7 @@ import { activeMembers, requireActiveMember } from '../access/members';
 import { refreshPapers } from '../access/papers';
 import { notFound, type Reader } from '../core/Reader';
 import type { Work } from '../core/Work';
+import { carryDeclarations } from '../decisions/meetingChanges';
 import { wrongState } from './meetingRules';
 
 type ItemDetails = Pick<
@@ -121,7 +122,7 @@ export async function copyItems(
   originals: AgendaItem[],
 ): Promise<void> {
   const people = await activeMembers(work, meeting.boardId);
-  await appendItems(
+  const copies = await appendItems(
     work,
     meeting,
     originals.map(item => ({
@@ -135,4 +136,7 @@ export async function copyItems(
       recusedUserIds: item.status === 'deferred' ? item.recusedUserIds : [],
     })),
   );
+  for (const [index, original] of originals.entries())
+    if (original.status === 'deferred')
+      await carryDeclarations(work, original.id, copies[index]);
 }

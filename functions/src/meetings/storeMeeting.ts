@@ -4,6 +4,7 @@ import { isRsvpOpen, reminderTime, rsvpClosesAt } from '@domain/meetings/rsvp';
 import type { Instant } from '@domain/time';
 import { retractHiddenNotices } from '../access/members';
 import type { Work } from '../core/Work';
+import { resolutionsFollowMeeting } from '../decisions/meetingChanges';
 import { sendNews, withdrawInvitations, type News } from './invitations';
 
 interface Change {
@@ -79,6 +80,7 @@ export async function storeMeeting(work: Work, change: Change): Promise<void> {
     calendarSequence,
     remindAt: nextReminder(change, work.now),
   });
+  await resolutionsFollowMeeting(work, meeting);
   for (const userId of askAgain ? invitedTo(meeting) : added)
     storeRsvp(work, meeting, userId, 'pending');
   for (const userId of dropped) work.delete('attendance', userId, meeting.id);
