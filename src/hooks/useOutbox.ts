@@ -16,3 +16,8 @@ export function useUnsent(collection?: CollectionName): OutboxEntry[] {
     return last.current;
   });
 }
+
+export function useDamagedCount(): number {
+  const { outbox } = useServices();
+  return useSyncExternalStore(outbox.subscribe, outbox.damagedCount);
+}

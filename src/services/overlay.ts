@@ -15,7 +15,9 @@ export function withUnsent(
   const relevant = entries.filter(
     entry =>
       entry.collection === source.collection &&
-      entry.parentId === source.parentId,
+      entry.parentId === source.parentId &&
+      // A refused note is still its owner's to read; a refused RSVP is not their answer.
+      (!entry.refused || entry.collection === 'annotations'),
   );
   if (relevant.length === 0) return data;
 

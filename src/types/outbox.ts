@@ -15,6 +15,8 @@ export interface OutboxEntry {
   record: EditedRecord;
   /** By the device's clock. */
   editedAt: Instant;
+  /** How far the server's clock was then thought to be ahead. */
+  offsetAtEdit: number;
   /** The corrected time, fixed by the first try so that a resend is the same edit. */
   stamp: Instant | null;
   refused: boolean;
