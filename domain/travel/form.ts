@@ -30,8 +30,10 @@ const instantIn = (
       .pipe(z.number(t('validation.skippedTime', { zone: placeOf(zone) }))),
   );
 
-const inOrder = <Value>(first: Value | null, second: Value | null): boolean =>
-  first === null || second === null || first <= second;
+const inOrder = <Value extends string | number>(
+  first: Value | null,
+  second: Value | null,
+): boolean => first === null || second === null || first <= second;
 
 /** Times are typed as the clocks at the meeting show them. */
 export const travelForm = (

@@ -1,1 +1,77 @@
-export const home = {};
+export const home = {
+  greeting: {
+    morning: 'Good morning',
+    afternoon: 'Good afternoon',
+    evening: 'Good evening',
+  },
+  greetingNamed: '{{greeting}}, {{name}}',
+  figures: {
+    daysToMeeting_one: 'Day to meeting',
+    daysToMeeting_other: 'Days to meeting',
+    nextMeeting: 'Next meeting',
+    today: 'Today',
+    open: 'Open actions',
+    overdue: 'Overdue',
+    unknown: '–',
+  },
+  rsvp: {
+    title: 'Will you attend?',
+    open: '{{title}}, {{date}}',
+    closes: '{{title}}. Please answer by {{date}}.',
+  },
+  next: {
+    title: 'Next meeting',
+    underWay: 'In progress',
+    today: 'Today',
+    inDays_one: 'Tomorrow',
+    inDays_other: 'In {{count}} days',
+    online: 'Video call',
+    none: 'No meeting is coming up',
+    noneHint: 'The next one appears here once it is published.',
+  },
+  due: {
+    title: 'Due within {{count}} days',
+    none: 'No action items are due',
+  },
+  shortcuts: {
+    title: 'Shortcuts',
+    meeting: 'Schedule',
+    upload: 'Add papers',
+    actionItem: 'Assign action',
+    invite: 'Invite people',
+    surveys: 'Run a survey',
+    engagement: 'Who has read',
+  },
+  setUp: {
+    title: 'Get your board ready',
+    progress: '{{done}} of {{all}} steps done',
+    people: {
+      title: 'Invite your directors',
+      detail: 'Each gets a code by mail to join with.',
+    },
+    meeting: {
+      title: 'Schedule the first meeting',
+      detail: 'Set the date, then build its agenda.',
+    },
+    papers: {
+      title: 'Add the first papers',
+      detail: 'Directors can read and annotate them offline.',
+    },
+  },
+  allBoards: {
+    title: 'All my boards',
+    subtitle: 'Meetings and action items',
+    private:
+      'Put together on this device: no board learns of another. Times are your local time.',
+    clashes: '{{count}} of your meetings clash.',
+    clash: 'Clash',
+    clashesWith: 'Overlaps {{title}} ({{board}})',
+    declined: 'Declined',
+    overdue: 'Overdue',
+    actionItem: 'Action item',
+    span: '{{start}} – {{end}}',
+    empty: 'Nothing is coming up',
+    emptyHint:
+      'Meetings and your open action items from every board appear here.',
+  },
+};

@@ -22,6 +22,7 @@ import {
 } from '@hooks/useActionItemSource';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useColleagues } from '@hooks/useDirectory';
+import { useSchemaForm } from '@hooks/useSchemaForm';
 import { useMembership } from '@hooks/useSession';
 import { FormPage } from '@screens/shared/FormPage';
 import { PageWhenLoaded } from '@screens/shared/PageWhenLoaded';
@@ -45,7 +46,7 @@ function Editor({ from, item }: EditorProps): ReactElement {
   const meetings = useSourceChoices(source.meeting);
 
   const form = useSchemaForm({
-    schema: actionItemFields,
+    schema: actionItemFields.omit({ agendaItemId: true }),
     defaults: {
       title: item?.title ?? '',
       details: item?.details ?? '',
