@@ -13,6 +13,12 @@ export interface Paper {
   boardId: string;
   folderId: string;
   title: string;
+  /** Finds the paper that an upload's title names. */
+  titleKey: string;
+  sortKey: string;
+  /** Withdrawn versions count too, so that no number is used twice. */
+  versionCount: number;
+  /** The newest version that is not withdrawn. */
   currentVersion: number;
   currentVersionId: string;
   /** Of the current version, so that lists need no second read. */
@@ -26,9 +32,13 @@ export interface Paper {
   /** Uploaded to a draft meeting, and hidden until that is published. */
   heldForDraft: boolean;
   withdrawn: boolean;
+  /** Kept from its contents for good, as from an annex to minutes. They count as recused. */
+  excludedUserIds: string[];
   audience: string[];
   recusedUserIds: string[];
 }
+
+export type PaperAccess = Pick<Paper, 'accessCommitteeIds' | 'visibleToLeaders'>;
 
 export interface Version {
   id: string;
@@ -42,6 +52,8 @@ export interface Version {
   /** Read with `pageSizesOf`. */
   pageSizes: string;
   hasText: boolean;
+  /** The first page of each `TextChunk`. */
+  chunkStarts: number[];
   withdrawn: boolean;
   uploadedBy: string;
   uploadedAt: Instant;
@@ -51,6 +63,9 @@ export interface Version {
 export interface TextChunk {
   id: string;
   firstPage: number;
+  /** Both are read with `pagesOfChunk`. */
+  text: string;
+  boxes: string;
 }
 
 /** Leave to put one file on the file host. Its id is the file's key. */

@@ -1,14 +1,97 @@
-import type { PageText } from '@domain/documents/pageText';
-import type { Version } from '@domain/documents/records';
+import { pageSizesOf } from '@domain/documents/pageSizes';
+import type { PageSize, PageText } from '@domain/documents/pageText';
+import type { TextChunk, Version } from '@domain/documents/records';
+import { chunkId, pagesOfChunk } from '@domain/documents/textChunks';
+import { Refusal } from '@domain/Refusal';
+import { t } from '@domain/text';
+import { scopeOf } from './scope';
 import type { Services } from './services';
+
+const CHUNKS_AT_ONCE = 12;
+
+const blankPage = (size: PageSize): PageText => ({
+  ...size,
+  text: '',
+  boxes: [],
+});
+
+/** Null once the person has signed out or lost the board. */
+function folderOf({ store }: Services, version: Version): string | null {
+  const membership = store
+    .getState()
+    .session.memberships?.find(({ boardId }) => boardId === version.boardId);
+  return membership
+    ? `${scopeOf(membership.userId, version.boardId)}/${version.documentId}`
+    : null;
+}
+
+const pathOf = (folder: string, version: Version, firstPage: number): string =>
+  `${folder}/${version.id}.text-${firstPage}.json`;
+
+const notAvailable = (): Refusal =>
+  new Refusal(t('errors.notFound'), { code: 'not-found' });
+
+/** Null when the copy is missing or damaged. */
+async function readSaved(
+  { platform }: Services,
+  path: string,
+  firstPage: number,
+): Promise<TextChunk | null> {
+  try {
+    const chunk = JSON.parse((await platform.downloads.readText(path)) ?? '');
+    const isWhole =
+      chunk.firstPage === firstPage &&
+      typeof chunk.text === 'string' &&
+      typeof chunk.boxes === 'string';
+    return isWhole ? chunk : null;
+  } catch {
+    return null;
+  }
+}
+
+async function loadChunk(
+  services: Services,
+  version: Version,
+  firstPage: number,
+): Promise<TextChunk> {
+  const folder = folderOf(services, version);
+  if (!folder) throw notAvailable();
+  const path = pathOf(folder, version, firstPage);
+  const saved = await readSaved(services, path, firstPage);
+  if (saved) return saved;
+
+  const chunk = await services.records.fetchOne({
+    boardId: version.boardId,
+    collection: 'textExtract',
+    parentId: version.id,
+    id: chunkId(firstPage),
+  });
+  if (!chunk || folderOf(services, version) !== folder) throw notAvailable();
+  // A full device can still read online; `isTextSaved` tells that nothing was kept.
+  await services.platform.downloads
+    .writeText(path, JSON.stringify(chunk))
+    .catch(() => undefined);
+  return chunk;
+}
 
 /** Every page's text, from the device or else fetched and kept there. */
 export async function loadPages(
-  _services: Services,
-  _version: Version,
-  _onProgress?: (fraction: number) => void,
+  services: Services,
+  version: Version,
+  onProgress?: (fraction: number) => void,
 ): Promise<PageText[]> {
-  throw new Error('Extracted text is not stored yet');
+  const sizes = pageSizesOf(version);
+  if (!version.hasText) return sizes.map(blankPage);
+  const { chunkStarts } = version;
+  const chunks: TextChunk[] = [];
+  while (chunks.length < chunkStarts.length) {
+    const next = chunkStarts
+      .slice(chunks.length, chunks.length + CHUNKS_AT_ONCE)
+      .map(firstPage => loadChunk(services, version, firstPage));
+    chunks.push(...(await Promise.all(next)));
+    onProgress?.(chunks.length / chunkStarts.length);
+  }
+  return chunks.flatMap(chunk => pagesOfChunk(chunk, sizes));
 }
 
 /** One page's text, which costs only its own chunk. */
@@ -17,12 +100,22 @@ export async function loadPage(
   version: Version,
   page: number,
 ): Promise<PageText> {
-  return (await loadPages(services, version))[page - 1];
+  const sizes = pageSizesOf(version);
+  const firstPage = version.chunkStarts.filter(start => start <= page).pop();
+  if (!firstPage) return blankPage(sizes[page - 1]);
+  const chunk = await loadChunk(services, version, firstPage);
+  return pagesOfChunk(chunk, sizes)[page - firstPage];
 }
 
 export async function isTextSaved(
-  _services: Services,
-  _version: Version,
+  services: Services,
+  version: Version,
 ): Promise<boolean> {
-  return false;
+  const folder = folderOf(services, version);
+  if (!folder) return false;
+  const files = await services.platform.downloads.list(folder);
+  const paths = new Set(files.map(file => file.path));
+  return version.chunkStarts.every(firstPage =>
+    paths.has(pathOf(folder, version, firstPage)),
+  );
 }

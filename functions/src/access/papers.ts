@@ -1,5 +1,6 @@
 import { paperAudience } from '@domain/access';
 import type { Paper } from '@domain/documents/records';
+import { sortKey, titleKey } from '@domain/documents/titles';
 import type { AgendaItem } from '@domain/meetings/records';
 import type { Work } from '../core/Work';
 import { retractHiddenNotices } from './members';
@@ -22,7 +23,7 @@ async function presentersOf(
 /** The only way to write a paper: who may see and open it is derived here. */
 export async function storePaper(
   work: Work,
-  paper: Omit<Paper, 'audience' | 'recusedUserIds'>,
+  paper: Omit<Paper, 'audience' | 'recusedUserIds' | 'titleKey' | 'sortKey'>,
 ): Promise<Paper> {
   const linksIt = {
     where: [['documentIds', 'array-contains', paper.id]],
@@ -34,10 +35,12 @@ export async function storePaper(
   ]);
   const stored = work.set('documents', {
     ...paper,
+    titleKey: titleKey(paper.title),
+    sortKey: sortKey(paper.title),
     audience: paperAudience(paper, await presentersOf(work, items)),
     recusedUserIds: [
       ...new Set(
-        [...items, ...resolutions].flatMap(business => business.recusedUserIds),
+        [...items, ...resolutions].flatMap(business => business.recusedUserIds).concat(paper.excludedUserIds),
       ),
     ],
   });

@@ -1,0 +1,23 @@
+import { editPaper } from '@domain/documents/contracts';
+import { Refusal } from '@domain/Refusal';
+import { t } from '@domain/text';
+import { storePaper } from '../access/papers';
+import { boardAction } from '../core/action';
+import { checkedMeetingLink } from './placement';
+import { paperTitled } from './titles';
+
+export const editPaperAction = boardAction(editPaper, {
+  allow: 'admin',
+  target: (reader, { documentId }) => reader.require('documents', documentId),
+  audit: ({ input }) => input.title,
+  async run({ work, boardId, target, input: { title, folderId, meetingId } }) {
+    const [namesake, link] = await Promise.all([
+      paperTitled(work, boardId, title),
+      checkedMeetingLink(work, boardId, meetingId, !target.heldForDraft),
+      work.requireOnBoard('folders', folderId, boardId),
+    ]);
+    if (namesake && namesake.id !== target.id)
+      throw new Refusal(t('documents.titleTaken'), { field: 'title' });
+    await storePaper(work, { ...target, ...link, title, folderId });
+  },
+});

@@ -1,0 +1,21 @@
+import { setPaperAccess } from '@domain/documents/contracts';
+import { widensAccess } from '@domain/documents/exposure';
+import { activeMembers } from '../access/members';
+import { storePaper } from '../access/papers';
+import { boardAction } from '../core/action';
+import { checkedAccess } from './placement';
+import { settleExposed, standingVersions } from './versions';
+
+export const setPaperAccessAction = boardAction(setPaperAccess, {
+  allow: 'admin',
+  target: (reader, { documentId }) => reader.require('documents', documentId),
+  audit: ({ target }) => target.title,
+  async run({ work, boardId, target, input }) {
+    const access = await checkedAccess(work, boardId, input);
+    if (widensAccess(target, access, await activeMembers(work, boardId))) {
+      const [, ...earlier] = await standingVersions(work, target.id);
+      settleExposed(work, earlier, input.earlierVersions);
+    }
+    await storePaper(work, { ...target, ...access });
+  },
+});
