@@ -1,2 +1,73 @@
-// SEAM
-export async function sampleDocuments(): Promise<void> {}
+import { createFolderAction } from '../../functions/src/documents/createFolder';
+import { boardPaperPdf, type BoardPaper } from '../fixtures/boardPaper';
+import { uploadPaper, type PaperDetails } from '../fixtures/documents';
+import { as, BRIGHTWATER, COMMITTEES, HALDEN, type PersonId } from './cast';
+import { grantsReport, treasurersReport } from './papers/brightwater';
+import { budget } from './papers/budget';
+import {
+  chiefExecutiveReport,
+  halfYearResults,
+  quayCase,
+} from './papers/haldenBoard';
+import {
+  auditFindings,
+  executivePay,
+  reservedMatters,
+} from './papers/haldenGovernance';
+
+interface Secretary {
+  folder(name: string, parentId?: string): Promise<string>;
+  publish(paper: BoardPaper, details: Partial<PaperDetails>): Promise<unknown>;
+}
+
+const secretaryOf = (boardId: string, userId: PersonId): Secretary => ({
+  folder: async (name, parentId) =>
+    (await createFolderAction.perform(as(userId), { boardId, name, parentId }))
+      .folderId,
+  publish: async (paper, details) =>
+    uploadPaper(as(userId), boardId, await boardPaperPdf(paper), {
+      title: paper.title,
+      ...details,
+    }),
+});
+
+async function haldenPapers(): Promise<void> {
+  const { folder, publish } = secretaryOf(HALDEN.id, 'eleanor');
+  const boardPapers = await folder('Board papers');
+  const governance = await folder('Governance');
+  const committees = await folder('Committees');
+  const audit = await folder('Audit', committees);
+  const remuneration = await folder('Remuneration', committees);
+  const forNext = { folderId: boardPapers };
+  const withLeaders = { ...forNext, visibleToLeaders: true };
+
+  await Promise.all([
+    publish(reservedMatters, { folderId: governance, visibleToLeaders: true }),
+    publish(halfYearResults, { ...withLeaders }),
+    publish(executivePay, {
+      folderId: remuneration,
+      accessCommitteeIds: [COMMITTEES.remuneration],
+    }),
+    publish(budget(false), withLeaders),
+  ]);
+  await Promise.all([
+    publish(auditFindings, {
+      folderId: audit,
+      accessCommitteeIds: [COMMITTEES.audit],
+    }),
+    publish(chiefExecutiveReport, withLeaders),
+    publish(quayCase, forNext),
+    publish(budget(true), withLeaders),
+  ]);
+}
+
+async function brightwaterPapers(): Promise<void> {
+  const { folder, publish } = secretaryOf(BRIGHTWATER.id, 'rosa');
+  const forNext = { folderId: await folder('Trustee papers') };
+  await publish(grantsReport, { ...forNext, visibleToLeaders: true });
+  await publish(treasurersReport, forNext);
+}
+
+export async function sampleDocuments(): Promise<void> {
+  await Promise.all([haldenPapers(), brightwaterPapers()]);
+}

@@ -38,7 +38,10 @@ export interface Paper {
   recusedUserIds: string[];
 }
 
-export type PaperAccess = Pick<Paper, 'accessCommitteeIds' | 'visibleToLeaders'>;
+export type PaperAccess = Pick<
+  Paper,
+  'accessCommitteeIds' | 'visibleToLeaders'
+>;
 
 export interface Version {
   id: string;

@@ -16,7 +16,7 @@ export const documents = {
       'This PDF holds too much text, on one page or in all. Split it.',
     tooComplex:
       'This PDF takes too long to read. Print it to a new PDF, or split it.',
-    },
+  },
   folders: {
     first: 'Board papers',
     insideItself: 'A folder cannot be moved into itself.',

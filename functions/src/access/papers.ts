@@ -40,7 +40,9 @@ export async function storePaper(
     audience: paperAudience(paper, await presentersOf(work, items)),
     recusedUserIds: [
       ...new Set(
-        [...items, ...resolutions].flatMap(business => business.recusedUserIds).concat(paper.excludedUserIds),
+        [...items, ...resolutions]
+          .flatMap(business => business.recusedUserIds)
+          .concat(paper.excludedUserIds),
       ),
     ],
   });

@@ -34,10 +34,20 @@ export async function publishVersion(
     checkedAccess(work, boardId, publication),
     work.requireOnBoard('folders', folderId, boardId),
   ]);
-  const isCirculating = !!earlier && !earlier.withdrawn && !earlier.heldForDraft;
-  const link = await checkedMeetingLink(work, boardId, meetingId, isCirculating);
+  const isCirculating =
+    !!earlier && !earlier.withdrawn && !earlier.heldForDraft;
+  const link = await checkedMeetingLink(
+    work,
+    boardId,
+    meetingId,
+    isCirculating,
+  );
 
-  if (earlier && (earlier.withdrawn || widensAccess(earlier, access, await activeMembers(work, boardId)))) {
+  if (
+    earlier &&
+    (earlier.withdrawn ||
+      widensAccess(earlier, access, await activeMembers(work, boardId)))
+  ) {
     // What was withdrawn with its paper stays so when the paper returns.
     const choice = earlier.withdrawn ? 'withdraw' : publication.earlierVersions;
     settleExposed(work, await standingVersions(work, earlier.id), choice);

@@ -5,7 +5,12 @@ import { newId } from '@domain/ids';
 import type { Instant } from '@domain/time';
 import { fileStore } from '../core/files';
 import { defineJob } from '../core/jobs';
-import { database, notFound, type Reader, type SelectionOf } from '../core/Reader';
+import {
+  database,
+  notFound,
+  type Reader,
+  type SelectionOf,
+} from '../core/Reader';
 import { eraseAll, transact, type Work } from '../core/Work';
 
 const PER_SWEEP = 200;
@@ -39,7 +44,10 @@ export function requireUploader(upload: Upload, userId: string): void {
 export const removeUploadJob = defineJob<{ uploadId: string }>(
   'removeUpload',
   async ({ uploadId }) => {
-    await Promise.all([fileStore().remove(uploadId), eraseAll('textExtract', { parentId: uploadId })]);
+    await Promise.all([
+      fileStore().remove(uploadId),
+      eraseAll('textExtract', { parentId: uploadId }),
+    ]);
   },
 );
 

@@ -5,43 +5,29 @@ import {
   MAX_PAGES,
 } from '@domain/documents/limits';
 import { packPage, type PackedPage } from '@domain/documents/textChunks';
-import { fileAccessTo, loadPdfium, type Pdfium } from './pdfium';
+import { openDocument } from './openDocument';
+import { fileAccessTo, loadPdfium } from './pdfium';
 import { readPage } from './readPage';
 
 /** PDFium keeps all that it has parsed until the document is closed. */
 const PAGES_PER_OPENING = 100;
 const LOCKED_ERRORS = [4, 5];
-const AS_DISPLAYED = 0;
-const FLATTENED = 1;
 
 export type Extraction = { pages: PackedPage[] } | { fault: FileFault };
-
-/** A form's values become part of the page's text only once they are drawn into it. */
-function loadFilledPage(
-  pdfium: Pdfium,
-  document: number,
-  index: number,
-): number {
-  const page = pdfium.FPDF_LoadPage(document, index);
-  if (!page || !pdfium.FPDF_GetFormType(document)) return page;
-  if (pdfium.FPDFPage_Flatten(page, AS_DISPLAYED) !== FLATTENED) return page;
-  pdfium.FPDF_ClosePage(page);
-  return pdfium.FPDF_LoadPage(document, index);
-}
 
 /** Holds its thread until it is done; servers call `extractPdf`. */
 export async function readPdf(
   bytes: Uint8Array,
-  onPageRead: () => void,
+  onPageRead?: () => void,
 ): Promise<Extraction> {
   const pdfium = await loadPdfium();
   const file = fileAccessTo(pdfium, bytes);
-  let document = pdfium.FPDF_LoadCustomDocument(file, '');
+  let document = openDocument(pdfium, file);
   if (!document) {
     const isLocked = LOCKED_ERRORS.includes(pdfium.FPDF_GetLastError());
     return { fault: isLocked ? 'needsPassword' : 'damaged' };
   }
-  const pageCount = pdfium.FPDF_GetPageCount(document);
+  const { pageCount } = document;
   if (pageCount < 1) return { fault: 'damaged' };
   if (pageCount > MAX_PAGES) return { fault: 'tooManyPages' };
 
@@ -49,10 +35,10 @@ export async function readPdf(
   let characters = 0;
   for (let index = 0; index < pageCount; index++) {
     if (index > 0 && index % PAGES_PER_OPENING === 0) {
-      pdfium.FPDF_CloseDocument(document);
-      document = pdfium.FPDF_LoadCustomDocument(file, '');
+      document?.close();
+      document = openDocument(pdfium, file);
     }
-    const handle = loadFilledPage(pdfium, document, index);
+    const handle = document?.loadPage(index);
     if (!handle) return { fault: 'damaged' };
     const page = readPage(pdfium, handle);
     pdfium.FPDF_ClosePage(handle);
@@ -63,7 +49,7 @@ export async function readPdf(
     )
       return { fault: 'tooMuchText' };
     pages.push(packPage(page));
-    onPageRead();
+    onPageRead?.();
   }
   return { pages };
 }

@@ -1,0 +1,19 @@
+import { resolve } from 'node:path';
+import { textOfFile } from './text';
+
+const USAGE = 'Usage: npm run -s inspect -- text FILE';
+
+async function inspect([command, ...names]: string[]): Promise<unknown> {
+  // npm runs scripts in the project's root, wherever the command was typed.
+  const paths = names.map(name => resolve(process.env.INIT_CWD ?? '', name));
+  if (command === 'text' && paths.length === 1) return textOfFile(paths[0]);
+  throw new Error(USAGE);
+}
+
+inspect(process.argv.slice(2)).then(
+  result => console.log(JSON.stringify(result)),
+  (error: Error) => {
+    console.error(error.message);
+    process.exitCode = 1;
+  },
+);
