@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 import type { Folder, Paper, Version } from '@domain/documents/records';
+import type { Membership } from '@domain/people/records';
 import type { Live } from '@typings/live';
+import type { ListSource } from '@typings/source';
 import { allLive, mapLive } from '@utils/live';
 import { useAgenda } from './useAgenda';
 import { useList, useRecord, useRecords } from './useLive';
@@ -65,13 +67,19 @@ export function useMeetingPapers(meetingId: string): Live<Paper[]> {
 }
 
 /** Newest first. Only administrators get the withdrawn ones. */
-export function useVersions(documentId: string): Live<Version[]> {
-  const { boardId, role } = useMembership();
+export function versionsOf(
+  { boardId, role }: Pick<Membership, 'boardId' | 'role'>,
+  documentId: string,
+): ListSource<'versions'> {
   const ofPaper = ['documentId', '==', documentId] as const;
-  return useList({
+  return {
     boardId,
     collection: 'versions',
     where: role === 'admin' ? [ofPaper] : [ofPaper, ['withdrawn', '==', false]],
     orderBy: ['version', 'desc'],
-  });
+  };
+}
+
+export function useVersions(documentId: string): Live<Version[]> {
+  return useList(versionsOf(useMembership(), documentId));
 }

@@ -74,14 +74,12 @@ async function loadChunk(
   return chunk;
 }
 
-/** Every page's text, from the device or else fetched and kept there. */
-export async function loadPages(
+/** Fetches and keeps whichever chunks the device lacks. */
+export async function saveText(
   services: Services,
   version: Version,
   onProgress?: (fraction: number) => void,
-): Promise<PageText[]> {
-  const sizes = pageSizesOf(version);
-  if (!version.hasText) return sizes.map(blankPage);
+): Promise<TextChunk[]> {
   const { chunkStarts } = version;
   const chunks: TextChunk[] = [];
   while (chunks.length < chunkStarts.length) {
@@ -91,6 +89,18 @@ export async function loadPages(
     chunks.push(...(await Promise.all(next)));
     onProgress?.(chunks.length / chunkStarts.length);
   }
+  return chunks;
+}
+
+/** Every page's text, from the device or else fetched and kept there. */
+export async function loadPages(
+  services: Services,
+  version: Version,
+  onProgress?: (fraction: number) => void,
+): Promise<PageText[]> {
+  const sizes = pageSizesOf(version);
+  if (!version.hasText) return sizes.map(blankPage);
+  const chunks = await saveText(services, version, onProgress);
   return chunks.flatMap(chunk => pagesOfChunk(chunk, sizes));
 }
 
