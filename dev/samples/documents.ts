@@ -1,7 +1,15 @@
 import { createFolderAction } from '../../functions/src/documents/createFolder';
 import { boardPaperPdf, type BoardPaper } from '../fixtures/boardPaper';
 import { uploadPaper, type PaperDetails } from '../fixtures/documents';
-import { as, BRIGHTWATER, COMMITTEES, HALDEN, type PersonId } from './cast';
+import {
+  as,
+  BRIGHTWATER,
+  COMMITTEES,
+  HALDEN,
+  type PersonId,
+  titled,
+  TITLES,
+} from './cast';
 import { grantsReport, treasurersReport } from './papers/brightwater';
 import { budget } from './papers/budget';
 import {
@@ -14,6 +22,9 @@ import {
   executivePay,
   reservedMatters,
 } from './papers/haldenGovernance';
+
+const meetingTitled = async (title: string): Promise<string> =>
+  (await titled('meetings', title)).id;
 
 interface Secretary {
   folder(name: string, parentId?: string): Promise<string>;
@@ -38,12 +49,18 @@ async function haldenPapers(): Promise<void> {
   const committees = await folder('Committees');
   const audit = await folder('Audit', committees);
   const remuneration = await folder('Remuneration', committees);
-  const forNext = { folderId: boardPapers };
+  const forNext = {
+    folderId: boardPapers,
+    meetingId: await meetingTitled(TITLES.nextMeeting),
+  };
   const withLeaders = { ...forNext, visibleToLeaders: true };
 
   await Promise.all([
     publish(reservedMatters, { folderId: governance, visibleToLeaders: true }),
-    publish(halfYearResults, { ...withLeaders }),
+    publish(halfYearResults, {
+      ...withLeaders,
+      meetingId: await meetingTitled(TITLES.lastMeeting),
+    }),
     publish(executivePay, {
       folderId: remuneration,
       accessCommitteeIds: [COMMITTEES.remuneration],
@@ -53,6 +70,7 @@ async function haldenPapers(): Promise<void> {
   await Promise.all([
     publish(auditFindings, {
       folderId: audit,
+      meetingId: await meetingTitled(TITLES.auditMeeting),
       accessCommitteeIds: [COMMITTEES.audit],
     }),
     publish(chiefExecutiveReport, withLeaders),
@@ -63,7 +81,10 @@ async function haldenPapers(): Promise<void> {
 
 async function brightwaterPapers(): Promise<void> {
   const { folder, publish } = secretaryOf(BRIGHTWATER.id, 'rosa');
-  const forNext = { folderId: await folder('Trustee papers') };
+  const forNext = {
+    folderId: await folder('Trustee papers'),
+    meetingId: await meetingTitled(TITLES.trusteesMeeting),
+  };
   await publish(grantsReport, { ...forNext, visibleToLeaders: true });
   await publish(treasurersReport, forNext);
 }

@@ -32,8 +32,8 @@ export interface Paper {
   /** Uploaded to a draft meeting, and hidden until that is published. */
   heldForDraft: boolean;
   withdrawn: boolean;
-  /** Kept from its contents for good, as from an annex to minutes. They count as recused. */
-  excludedUserIds: string[];
+  /** Set on approved minutes and their annexes, whose readers, title and file never change. */
+  minutesAccess: { audience: string[]; recusedUserIds: string[] } | null;
   audience: string[];
   recusedUserIds: string[];
 }

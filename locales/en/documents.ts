@@ -1,6 +1,8 @@
 export const documents = {
   versionOf: '{{title}}, version {{version}}',
   titleTaken: 'Another document on this board already has this title.',
+  minutesAreFinal:
+    'Approved minutes have this title. Their file, title and readers cannot change.',
   faults: {
     empty: 'This file is empty.',
     tooLarge:

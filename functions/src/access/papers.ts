@@ -33,16 +33,20 @@ export async function storePaper(
     work.list('agendaItems', linksIt),
     work.list('resolutions', linksIt),
   ]);
+  const { minutesAccess } = paper;
   const stored = work.set('documents', {
     ...paper,
     titleKey: titleKey(paper.title),
     sortKey: sortKey(paper.title),
-    audience: paperAudience(paper, await presentersOf(work, items)),
+    audience:
+      minutesAccess && !paper.withdrawn
+        ? minutesAccess.audience
+        : paperAudience(paper, await presentersOf(work, items)),
     recusedUserIds: [
       ...new Set(
-        [...items, ...resolutions]
-          .flatMap(business => business.recusedUserIds)
-          .concat(paper.excludedUserIds),
+        [...items, ...resolutions, minutesAccess].flatMap(
+          business => business?.recusedUserIds ?? [],
+        ),
       ),
     ],
   });

@@ -3,7 +3,7 @@ import { Refusal } from '@domain/Refusal';
 import { t } from '@domain/text';
 import { storePaper } from '../access/papers';
 import { boardAction } from '../core/action';
-import { checkedMeetingLink } from './placement';
+import { checkedMeetingLink, requireChangeable } from './placement';
 import { paperTitled } from './titles';
 
 export const editPaperAction = boardAction(editPaper, {
@@ -11,6 +11,8 @@ export const editPaperAction = boardAction(editPaper, {
   target: (reader, { documentId }) => reader.require('documents', documentId),
   audit: ({ input }) => input.title,
   async run({ work, boardId, target, input: { title, folderId, meetingId } }) {
+    if (title !== target.title || meetingId !== target.meetingId)
+      requireChangeable(target);
     const [namesake, link] = await Promise.all([
       paperTitled(work, boardId, title),
       checkedMeetingLink(work, boardId, meetingId, !target.heldForDraft),

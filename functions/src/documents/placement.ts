@@ -1,5 +1,12 @@
 import type { Paper, PaperAccess } from '@domain/documents/records';
+import { Refusal } from '@domain/Refusal';
+import { t } from '@domain/text';
 import type { Work } from '../core/Work';
+
+export function requireChangeable(paper: Paper): void {
+  if (paper.minutesAccess)
+    throw new Refusal(t('documents.minutesAreFinal'), { field: 'title' });
+}
 
 /** Leaders reach a committee's paper only through a seat on it. */
 export async function checkedAccess(

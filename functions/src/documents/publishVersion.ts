@@ -5,9 +5,13 @@ import { newId } from '@domain/ids';
 import { activeMembers } from '../access/members';
 import { storePaper } from '../access/papers';
 import type { Work } from '../core/Work';
-import { checkedAccess, checkedMeetingLink } from './placement';
+import {
+  checkedAccess,
+  checkedMeetingLink,
+  requireChangeable,
+} from './placement';
 import type { PreparedVersion } from './prepareVersion';
-import { paperTitled } from './titles';
+import { paperTitled, unusedTitle } from './titles';
 import { namedUpload } from './uploads';
 import { asCurrent, settleExposed, standingVersions } from './versions';
 
@@ -15,7 +19,7 @@ export interface Publication
   extends
     PaperAccess,
     Pick<Paper, 'title' | 'folderId' | 'meetingId'>,
-    Partial<Pick<Paper, 'excludedUserIds'>> {
+    Partial<Pick<Paper, 'minutesAccess'>> {
   earlierVersions?: EarlierVersions;
 }
 
@@ -25,15 +29,19 @@ export async function publishVersion(
   prepared: PreparedVersion,
   publication: Publication,
 ): Promise<{ paper: Paper; version: Version }> {
-  const { title, folderId, meetingId, excludedUserIds } = publication;
+  const { folderId, meetingId, minutesAccess = null } = publication;
   const { boardId, userId } = await namedUpload(work, {
     uploadId: prepared.id,
   });
+  const title = minutesAccess
+    ? await unusedTitle(work, boardId, publication.title)
+    : publication.title;
   const [earlier, access] = await Promise.all([
     paperTitled(work, boardId, title),
     checkedAccess(work, boardId, publication),
     work.requireOnBoard('folders', folderId, boardId),
   ]);
+  if (earlier) requireChangeable(earlier);
   const isCirculating =
     !!earlier && !earlier.withdrawn && !earlier.heldForDraft;
   const link = await checkedMeetingLink(
@@ -72,7 +80,7 @@ export async function publishVersion(
     title: earlier?.title ?? title,
     versionCount: version.version,
     withdrawn: false,
-    excludedUserIds: excludedUserIds ?? earlier?.excludedUserIds ?? [],
+    minutesAccess,
     ...asCurrent(version),
     ...access,
     ...link,

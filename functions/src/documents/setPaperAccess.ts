@@ -3,7 +3,7 @@ import { widensAccess } from '@domain/documents/exposure';
 import { activeMembers } from '../access/members';
 import { storePaper } from '../access/papers';
 import { boardAction } from '../core/action';
-import { checkedAccess } from './placement';
+import { checkedAccess, requireChangeable } from './placement';
 import { settleExposed, standingVersions } from './versions';
 
 export const setPaperAccessAction = boardAction(setPaperAccess, {
@@ -11,6 +11,7 @@ export const setPaperAccessAction = boardAction(setPaperAccess, {
   target: (reader, { documentId }) => reader.require('documents', documentId),
   audit: ({ target }) => target.title,
   async run({ work, boardId, target, input }) {
+    requireChangeable(target);
     const access = await checkedAccess(work, boardId, input);
     if (widensAccess(target, access, await activeMembers(work, boardId))) {
       const [, ...earlier] = await standingVersions(work, target.id);
