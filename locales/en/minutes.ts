@@ -1,1 +1,152 @@
-export const minutes = { audit: {} };
+export const minutes = {
+  title: 'Minutes',
+  start: 'Draft the minutes',
+  startHint:
+    'They are filled in from the roll call, agenda, decisions and action items.',
+  notCirculated: 'The minutes are not out yet',
+  notCirculatedHint: 'You will be told when the draft is circulated.',
+  status: { draft: 'Draft', circulated: 'For comment', approved: 'Approved' },
+  named: {
+    draft: 'Draft minutes',
+    circulated: 'Draft minutes',
+    approved: 'Approved minutes',
+  },
+  standing: {
+    draft: 'Only administrators can read this draft',
+    circulated: 'Circulated on {{date}}',
+    approved: 'Approved and locked on {{date}}',
+  },
+  annexTag: 'Confidential annex',
+  annexHint:
+    'This item’s text and actions are only for those who could see its business.',
+  withheld: 'The rest of this item is in a confidential annex.',
+  amended: 'Amended {{time}}',
+  filed: 'Filed papers',
+  share: 'Share or print',
+  shareNamed: 'Share or print {{title}}',
+  shareLogged: 'Each export is recorded in the audit log.',
+  pages_one: '1 page',
+  pages_other: '{{count}} pages',
+  editor: {
+    add: 'Add text',
+    edit: 'Edit text',
+    label: 'Text of the minutes',
+    placeholder: 'What was presented, discussed and agreed',
+    kept: 'What you type is kept on this device until you save it.',
+    notKept:
+      'This device is full, so your text is not kept. Save it before you leave.',
+    unsaved: 'Not saved yet: {{heading}}',
+    unsavedHint:
+      'Your text is on this device only. Open it to save or discard it.',
+    discard: 'Discard',
+    overtaken: '{{name}} saved this text while you were writing',
+    emptied: '(They removed the text.)',
+    keepBoth: 'Keep both',
+    keepMine: 'Replace with mine',
+    replaceQuestion: {
+      title: 'Replace their text?',
+      message: 'What they saved is lost, and yours takes its place.',
+      confirmLabel: 'Replace',
+    },
+  },
+  circulate: {
+    action: 'Circulate for comment',
+    done: 'Minutes circulated',
+    question: {
+      title: 'Circulate the draft?',
+      message:
+        'Everyone who can see the meeting is told, and can read and comment. Annexes stay with their own readers. You can still correct the text.',
+      confirmLabel: 'Circulate',
+    },
+  },
+  approve: {
+    action: 'Approve and lock',
+    done: 'Minutes approved and filed',
+    title: 'Approve and lock the minutes?',
+    message:
+      'They are filed as a PDF. The text, agenda, roll call and declarations can never be changed again.',
+    annexes_one: 'One confidential annex is filed with them.',
+    annexes_other: '{{count}} confidential annexes are filed with them.',
+    confirm: 'Approve',
+  },
+  unprintable:
+    'The PDF’s typeface lacks these characters: {{characters}}. Each would be printed as its code, such as {{example}}.',
+  errors: {
+    notStarted: 'Minutes can be drafted once the meeting has started.',
+    notEnded: 'End the meeting before circulating its minutes.',
+    notCirculated: 'Circulate the minutes before approving them.',
+    locked: 'These minutes are approved, and can no longer be changed.',
+    overtaken:
+      'Someone else saved this text while you were writing. Choose what to keep.',
+    changed: 'The minutes changed a moment ago. Read them again, then approve.',
+    unsaved: 'Save or discard your unsaved text first.',
+  },
+  headings: {
+    opening: 'Attendance',
+    item: '{{position}}. {{title}}',
+    offAgenda: '{{title}} (removed from the agenda)',
+    closing: 'Close',
+    approval: 'Approval',
+  },
+  labels: {
+    date: 'Date',
+    time: 'Called for',
+    place: 'Place',
+    readers: 'Confidential',
+    present: 'Present',
+    inAttendance: 'In attendance',
+    apologies: 'Apologies',
+    absent: 'Absent',
+    quorum: 'Quorum',
+    interest: 'Interest',
+    action: 'Action',
+  },
+  needed: {
+    majority: 'simple majority needed',
+    twoThirds: 'two thirds needed',
+    unanimous: 'unanimity needed',
+  },
+  text: {
+    noRollCall: 'No roll call was taken.',
+    remote: '{{person}} (remote)',
+    quorate: 'Met: {{room}}',
+    notQuorate: 'Not met: {{room}}',
+    presentedBy: 'Presented by {{name}}.',
+    deferred: 'This item was deferred.',
+    recused: '{{name}} declared an interest and was recused',
+    declared: '{{name}} declared an interest and was not recused',
+    outcome: '{{result}} ({{needed}})',
+    votingOpen: 'Voting is open on “{{title}}”.',
+    withdrawn: 'The resolution “{{title}}” was withdrawn.',
+    action: '{{title}}\n{{owner}}, by {{date}}',
+    inAnnex:
+      'The discussion of this item is recorded in confidential annex {{number}}.',
+    annexReaders: 'Only for those who could see this business',
+    byVideo: 'By video call',
+    approval: '{{name}} recorded the approval of these minutes on {{date}}.',
+  },
+  paper: {
+    folder: 'Minutes',
+    annex: 'Annex {{number}} to the minutes',
+    title: '{{kind}}: {{title}}, {{date}}',
+    footer: '{{kind}} · {{date}} · Confidential',
+    page: 'Page {{page}} of {{pages}}',
+  },
+  notices: {
+    circulated: {
+      title: 'Draft minutes for comment: {{title}}',
+      body: 'Please read the draft, and comment on anything that needs correcting.',
+    },
+    approved: {
+      title: 'Minutes approved: {{title}}',
+      body: 'They are filed with the board’s documents.',
+    },
+  },
+  audit: {
+    startMinutes: 'Started the minutes of a meeting',
+    saveMinutesText: 'Edited draft minutes',
+    circulateMinutes: 'Circulated minutes',
+    approveMinutes: 'Approved minutes',
+    exportMinutes: 'Shared or printed minutes',
+  },
+};

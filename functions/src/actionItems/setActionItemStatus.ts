@@ -2,6 +2,7 @@ import { setActionItemStatus } from '@domain/actionItems/contracts';
 import { isOutstanding, statusChange } from '@domain/actionItems/due';
 import { membershipId } from '@domain/ids';
 import { boardAction } from '../core/action';
+import { minutesFollow } from '../minutes/parts';
 import { tellOwner } from './tellOwner';
 
 /** For administrators. Owners write the status of their own items themselves. */
@@ -28,5 +29,6 @@ export const setActionItemStatusAction = boardAction(setActionItemStatus, {
         await tellOwner(work, item, 'reopened', caller.userId);
       else work.set('actionItems', { ...item, ownerUserId: null });
     }
+    await minutesFollow(work, [item.meetingId]);
   },
 });

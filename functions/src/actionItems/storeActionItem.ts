@@ -9,6 +9,7 @@ import { t } from '@domain/text';
 import { retractNotices } from '../core/notify';
 import { notFound } from '../core/Reader';
 import type { Work } from '../core/Work';
+import { minutesFollow } from '../minutes/parts';
 import { tellOwner, type News } from './tellOwner';
 
 type Fields = z.output<typeof actionItemFields>;
@@ -79,5 +80,6 @@ export async function storeActionItem(
     changed('ownerUserId', 'dueDate', 'title', 'details')
   )
     await tellOwner(work, item, news, actorId);
+  await minutesFollow(work, [before?.meetingId, item.meetingId]);
   return item;
 }

@@ -1,3 +1,16 @@
 import type { Area } from '../core/area';
+import { checkMinutes } from './checkMinutes';
+import { circulateMinutes } from './circulateMinutes';
+import { exportMinutes } from './exportMinutes';
+import { saveMinutesText } from './saveMinutesText';
+import { startMinutes } from './startMinutes';
 
-export const minutesArea: Area = { actions: [] };
+export const minutesArea: Area = {
+  actions: [
+    startMinutes,
+    saveMinutesText,
+    circulateMinutes,
+    checkMinutes,
+    exportMinutes,
+  ],
+};

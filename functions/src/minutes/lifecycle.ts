@@ -1,3 +1,15 @@
 import type { Lifecycle } from '../core/area';
+import { refreshParts } from './parts';
 
-export const minutesLifecycle: Lifecycle = {};
+/** Drafts hold ids and no names, and approved minutes keep theirs, so a data deletion has nothing to erase. */
+export const minutesLifecycle: Lifecycle = {
+  async membershipsChanged(work, boardId) {
+    const unapproved = await work.list('minutes', {
+      where: [
+        ['boardId', '==', boardId],
+        ['status', 'in', ['draft', 'circulated']],
+      ],
+    });
+    await Promise.all(unapproved.map(minutes => refreshParts(work, minutes)));
+  },
+};
