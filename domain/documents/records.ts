@@ -24,6 +24,7 @@ export interface Paper {
   /** Of the current version, so that lists need no second read. */
   sizeBytes: number;
   pageCount: number;
+  chunkStarts: number[];
   publishedAt: Instant;
   /** Empty means all members. */
   accessCommitteeIds: string[];

@@ -1,5 +1,5 @@
 import type { PageSize, PageText } from './pageText';
-import type { TextChunk } from './records';
+import type { Paper, TextChunk, Version } from './records';
 
 const CHUNK_CHARACTERS = 64_000;
 const PAGE_BREAK = '\f';
@@ -49,6 +49,19 @@ export function unpackPage(page: PackedPage): PageText {
   };
 }
 
+/** What it takes to find a version's chunks. A scan has none. */
+export type StoredText = Pick<
+  Version,
+  'id' | 'boardId' | 'documentId' | 'chunkStarts'
+>;
+
+export const currentTextOf = (paper: Paper): StoredText => ({
+  id: paper.currentVersionId,
+  boardId: paper.boardId,
+  documentId: paper.id,
+  chunkStarts: paper.chunkStarts,
+});
+
 export const chunkId = (firstPage: number): string => String(firstPage);
 
 export function toChunks(pages: PackedPage[]): TextChunk[] {
@@ -69,10 +82,13 @@ export function toChunks(pages: PackedPage[]): TextChunk[] {
   return chunks;
 }
 
+export const textsOfChunk = (chunk: TextChunk): string[] =>
+  chunk.text.split(PAGE_BREAK);
+
 /** `sizes` are those of all the version's pages. */
 export function pagesOfChunk(chunk: TextChunk, sizes: PageSize[]): PageText[] {
   const boxes = chunk.boxes.split(PAGE_BREAK);
-  return chunk.text.split(PAGE_BREAK).map((text, index) =>
+  return textsOfChunk(chunk).map((text, index) =>
     unpackPage({
       ...sizes[chunk.firstPage - 1 + index],
       text,

@@ -1,7 +1,12 @@
 import { pageSizesOf } from '@domain/documents/pageSizes';
 import type { PageSize, PageText } from '@domain/documents/pageText';
 import type { TextChunk, Version } from '@domain/documents/records';
-import { chunkId, pagesOfChunk } from '@domain/documents/textChunks';
+import {
+  chunkId,
+  pagesOfChunk,
+  textsOfChunk,
+  type StoredText,
+} from '@domain/documents/textChunks';
 import { Refusal } from '@domain/Refusal';
 import { t } from '@domain/text';
 import { scopeOf } from './scope';
@@ -16,17 +21,14 @@ const blankPage = (size: PageSize): PageText => ({
 });
 
 /** Null once the person has signed out or lost the board. */
-function folderOf({ store }: Services, version: Version): string | null {
-  const membership = store
-    .getState()
-    .session.memberships?.find(({ boardId }) => boardId === version.boardId);
-  return membership
-    ? `${scopeOf(membership.userId, version.boardId)}/${version.documentId}`
-    : null;
+function scopeOn({ store }: Services, boardId: string): string | null {
+  const { memberships } = store.getState().session;
+  const membership = memberships?.find(each => each.boardId === boardId);
+  return membership ? scopeOf(membership.userId, boardId) : null;
 }
 
-const pathOf = (folder: string, version: Version, firstPage: number): string =>
-  `${folder}/${version.id}.text-${firstPage}.json`;
+const nameOf = (version: StoredText, firstPage: number): string =>
+  `${version.id}.text-${firstPage}.json`;
 
 const notAvailable = (): Refusal =>
   new Refusal(t('errors.notFound'), { code: 'not-found' });
@@ -51,12 +53,12 @@ async function readSaved(
 
 async function loadChunk(
   services: Services,
-  version: Version,
+  version: StoredText,
   firstPage: number,
 ): Promise<TextChunk> {
-  const folder = folderOf(services, version);
-  if (!folder) throw notAvailable();
-  const path = pathOf(folder, version, firstPage);
+  const scope = scopeOn(services, version.boardId);
+  if (!scope) throw notAvailable();
+  const path = `${scope}/${version.documentId}/${nameOf(version, firstPage)}`;
   const saved = await readSaved(services, path, firstPage);
   if (saved) return saved;
 
@@ -66,7 +68,8 @@ async function loadChunk(
     parentId: version.id,
     id: chunkId(firstPage),
   });
-  if (!chunk || folderOf(services, version) !== folder) throw notAvailable();
+  if (!chunk || scopeOn(services, version.boardId) !== scope)
+    throw notAvailable();
   // A full device can still read online; `isTextSaved` tells that nothing was kept.
   await services.platform.downloads
     .writeText(path, JSON.stringify(chunk))
@@ -77,7 +80,7 @@ async function loadChunk(
 /** Fetches and keeps whichever chunks the device lacks. */
 export async function saveText(
   services: Services,
-  version: Version,
+  version: StoredText,
   onProgress?: (fraction: number) => void,
 ): Promise<TextChunk[]> {
   const { chunkStarts } = version;
@@ -90,6 +93,14 @@ export async function saveText(
     onProgress?.(chunks.length / chunkStarts.length);
   }
   return chunks;
+}
+
+/** Only the words of each page, for which a paper's own record is enough. A scan has no pages. */
+export async function loadTexts(
+  services: Services,
+  version: StoredText,
+): Promise<string[]> {
+  return (await saveText(services, version)).flatMap(textsOfChunk);
 }
 
 /** Every page's text, from the device or else fetched and kept there. */
@@ -117,15 +128,37 @@ export async function loadPage(
   return pagesOfChunk(chunk, sizes)[page - firstPage];
 }
 
+async function savedUnder(
+  services: Services,
+  folder: string,
+  versions: StoredText[],
+): Promise<Set<string>> {
+  const files = await services.platform.downloads.list(folder);
+  const names = new Set(files.map(({ path }) => path.split('/').pop()));
+  const saved = versions.filter(version =>
+    version.chunkStarts.every(firstPage =>
+      names.has(nameOf(version, firstPage)),
+    ),
+  );
+  return new Set(saved.map(({ id }) => id));
+}
+
+/** Which of one board's versions have their whole text on the device. */
+export async function savedTextIds(
+  services: Services,
+  boardId: string,
+  versions: StoredText[],
+): Promise<Set<string>> {
+  const scope = scopeOn(services, boardId);
+  return scope ? savedUnder(services, scope, versions) : new Set();
+}
+
 export async function isTextSaved(
   services: Services,
-  version: Version,
+  version: StoredText,
 ): Promise<boolean> {
-  const folder = folderOf(services, version);
-  if (!folder) return false;
-  const files = await services.platform.downloads.list(folder);
-  const paths = new Set(files.map(file => file.path));
-  return version.chunkStarts.every(firstPage =>
-    paths.has(pathOf(folder, version, firstPage)),
-  );
+  const scope = scopeOn(services, version.boardId);
+  if (!scope) return false;
+  const folder = `${scope}/${version.documentId}`;
+  return (await savedUnder(services, folder, [version])).has(version.id);
 }

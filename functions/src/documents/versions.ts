@@ -15,6 +15,7 @@ export function asCurrent(
   | 'currentVersionId'
   | 'sizeBytes'
   | 'pageCount'
+  | 'chunkStarts'
   | 'publishedAt'
 > {
   return {
@@ -22,6 +23,7 @@ export function asCurrent(
     currentVersionId: version.id,
     sizeBytes: version.sizeBytes,
     pageCount: version.pageCount,
+    chunkStarts: version.chunkStarts,
     publishedAt: version.uploadedAt,
   };
 }
