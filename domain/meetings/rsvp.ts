@@ -21,3 +21,7 @@ export function reminderTime(meeting: Deadline, now: Instant): Instant {
   const closesAt = rsvpClosesAt(meeting);
   return Math.max(closesAt - REMINDER_LEAD, Math.round((now + closesAt) / 2));
 }
+
+/** Whether an administrator may record an attendee's answer, which no deadline stops. */
+export const takesAnswers = ({ status }: Pick<Meeting, 'status'>): boolean =>
+  status !== 'draft' && status !== 'cancelled';

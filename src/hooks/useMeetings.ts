@@ -1,20 +1,47 @@
-import type { Attendance, Meeting } from '@domain/meetings/records';
+import type {
+  Attendance,
+  Meeting,
+  MeetingStatus,
+} from '@domain/meetings/records';
+import { OPEN_STATUSES } from '@domain/meetings/status';
 import type { Live } from '@typings/live';
 import type { ListSource } from '@typings/source';
-import { useList, useRecord } from './useLive';
+import { useList, usePages, useRecord, type Paged } from './useLive';
 import { useMembership } from './useSession';
 
-/** Published meetings that have not been ended or cancelled, soonest first. */
-export const comingMeetings = (boardId: string): ListSource<'meetings'> => ({
+export type MeetingPeriod = 'upcoming' | 'past';
+
+const meetingsThatAre = (
+  boardId: string,
+  statuses: MeetingStatus[],
+  direction: 'asc' | 'desc',
+): ListSource<'meetings'> => ({
   boardId,
   collection: 'meetings',
   where: [
     ['boardId', '==', boardId],
-    ['status', 'in', ['scheduled', 'in_progress']],
+    ['status', 'in', statuses],
   ],
-  orderBy: ['startAt', 'asc'],
+  orderBy: ['startAt', direction],
   byAudience: true,
 });
+
+/** Published meetings that have not been ended or cancelled, soonest first. */
+export const comingMeetings = (boardId: string): ListSource<'meetings'> =>
+  meetingsThatAre(boardId, ['scheduled', 'in_progress'], 'asc');
+
+/** Administrators' upcoming meetings include the drafts. */
+export function useMeetingList(period: MeetingPeriod): Paged<Meeting> {
+  const { boardId, role } = useMembership();
+  const sources = {
+    upcoming:
+      role === 'admin'
+        ? meetingsThatAre(boardId, OPEN_STATUSES, 'asc')
+        : comingMeetings(boardId),
+    past: meetingsThatAre(boardId, ['completed', 'cancelled'], 'desc'),
+  };
+  return usePages({ ...sources[period], savedAs: period }, 15);
+}
 
 export function useMeeting(id: string | null): Live<Meeting | null> {
   const { boardId } = useMembership();

@@ -1,4 +1,5 @@
 import * as contracts from '@domain/meetings/contracts';
+import { takesAnswers } from '@domain/meetings/rsvp';
 import { boardAction } from '../core/action';
 import { notFound } from '../core/Reader';
 import { onMeeting, wrongState } from './meetingRules';
@@ -12,8 +13,7 @@ export const setRsvp = boardAction(contracts.setRsvp, {
     aboutUserId: input.userId,
   }),
   run({ work, target: meeting, input: { userId, rsvp } }) {
-    if (meeting.status === 'draft' || meeting.status === 'cancelled')
-      throw wrongState(meeting, work.now);
+    if (!takesAnswers(meeting)) throw wrongState(meeting, work.now);
     if (!meeting.attendeeIds.includes(userId)) throw notFound();
     storeRsvp(work, meeting, userId, rsvp);
   },
