@@ -1,5 +1,6 @@
+import { inviteAction } from '../../functions/src/people/invite';
 import { createPerson, createStaffedBoard } from '../fixtures/people';
-import { BRIGHTWATER, COMMITTEES, HALDEN, PEOPLE } from './cast';
+import { as, BRIGHTWATER, COMMITTEES, HALDEN, PEOPLE } from './cast';
 
 export async function samplePeople(): Promise<void> {
   await Promise.all(
@@ -52,5 +53,11 @@ export async function samplePeople(): Promise<void> {
         userIds: ['sunita', 'kwame', 'joan'],
       },
     ],
+  });
+  await inviteAction.perform(as('eleanor'), {
+    boardId: HALDEN.id,
+    people: 'Fiona Macrae <fiona.macrae@halden.test>',
+    role: 'member',
+    title: 'Non-executive Director',
   });
 }

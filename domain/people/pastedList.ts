@@ -19,7 +19,8 @@ export interface PastedList {
 type Piece = { address: string | null; text: string };
 
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
-const WORD = /[^\s<>()[\],;:"“”|]+/g;
+/** Between angle brackets a space does not end it, so that `<ann lee@…>` is not read as `lee@…`. */
+const WORD = /(?<=<)[^<>,;]+(?=>)|[^\s<>()[\],;:"“”|]+/g;
 const WRAPPING = /[\s<>()[\],;:"“”'‘’|•*–-]/;
 /** `example.com`, as left by an address that has lost its @. */
 const LIKE_A_DOMAIN = /^\S*\w\.[a-z]{2,}$/;

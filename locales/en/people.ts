@@ -39,14 +39,12 @@ export const people = {
   switcher: {
     title: 'Your boards',
     empty: 'You are not on any board yet. Ask your secretary for an invite.',
-    current: 'Open now',
-    unread: '{{count}} unread',
-    manyUnread: 'More than {{count}} unread',
+    current: 'Open',
     allBoards: 'All my boards',
     allBoardsHint: 'Meetings and action items in one list',
     join: 'Join a board',
     joinHint: 'Enter the code from your invitation',
-    settings: 'Settings',
+    createHint: 'For a subsidiary, a trust or another company',
     locked_one: 'A board is locked on this device',
     locked_other: '{{count}} boards are locked on this device',
     lockedHint:
@@ -84,9 +82,7 @@ export const people = {
     empty: 'No invitations are waiting',
     emptyHint: 'People you invite stay here until they join.',
     sent: '{{role}} · sent {{date}}',
-    waiting: 'Waiting',
     expired: 'Expired',
-    menu: 'Actions for {{name}}',
     resend: 'Resend invitation',
     resent: 'A new code is on its way',
     revoke: 'Revoke invitation',
@@ -102,7 +98,7 @@ export const people = {
     listHint: 'Type them, or paste from a mail or a spreadsheet.',
     understood_one: '{{count}} person to invite',
     understood_other: '{{count}} people to invite',
-    again: 'Gets a new code',
+    again: 'Already invited; this replaces that invitation',
     repeats_one: '{{count}} repeated address is invited once.',
     repeats_other: '{{count}} repeated addresses are invited once.',
     malformed: 'Correct before sending',
@@ -111,13 +107,11 @@ export const people = {
     send_zero: 'Send invitations',
     send_one: 'Send invitation',
     send_other: 'Send {{count}} invitations',
-    sent_zero: 'Nobody was invited.',
     sent_one: 'Invitation sent.',
     sent_other: '{{count}} invitations sent.',
-    alreadyOnBoard: 'Already on the board: {{addresses}}',
+    alreadyOnBoard: '{{sent}} Already on the board:\n{{addresses}}',
   },
   person: {
-    title: 'Person',
     voting: '{{role}}, votes',
     notVoting: '{{role}}, does not vote',
     votes: 'Has a vote',
@@ -132,24 +126,31 @@ export const people = {
     noSeats: 'No committee seats',
     membership: 'Membership',
     edit: 'Change role or title',
-    endSignIns: 'End sign-ins',
-    endSignInsHint: 'For a lost or stolen device',
-    endSignInsQuestion: 'End the sign-ins of {{name}}?',
-    endSignInsMessage:
+  },
+  endSignIns: {
+    action: 'End sign-ins',
+    hint: 'For a lost or stolen device',
+    question: 'End the sign-ins of {{name}}?',
+    message:
       'Their devices lose this board at once, and erase its papers when next online. They stay on the board and can sign in again.',
-    signInsEnded: 'Sign-ins ended',
-    remove: 'Remove from board',
-    removeQuestion: 'Remove {{name}}?',
-    removeMessage:
+    confirm: 'End sign-ins',
+    done: 'The sign-ins of {{name}} have ended',
+  },
+  remove: {
+    action: 'Remove from board',
+    question: 'Remove {{name}}?',
+    message:
       'They lose this board and their committee seats at once, and their devices erase its papers when next online. Coming back takes a new invitation.',
-    removeAction: 'Remove',
-    removed: '{{name}} was removed',
-    leave: 'Leave this board',
-    leaveQuestion: 'Leave this board?',
-    leaveMessage:
+    confirm: 'Remove',
+    done: '{{name}} was removed',
+  },
+  leave: {
+    action: 'Leave this board',
+    question: 'Leave this board?',
+    message:
       'You lose its papers, your notes on them and your committee seats. Coming back takes a new invitation.',
-    leaveAction: 'Leave',
-    left: 'You have left the board',
+    confirm: 'Leave',
+    done: 'You have left the board',
   },
   committees: {
     title: 'Committees',
@@ -198,6 +199,8 @@ export const people = {
       'This account is being deleted. Ask for a new invitation once that is done.',
     tooManyBoards:
       'A person can be on at most {{max}} boards. Leave one first.',
+    allOnBoard_one: 'This person is already on the board.',
+    allOnBoard_other: 'These people are all on the board already.',
     noAddress: 'There is no email address in this text.',
     malformedAddress:
       '“{{text}}” is not an email address. Correct or remove it.',

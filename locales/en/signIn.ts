@@ -6,9 +6,8 @@ export const signInText = {
     email: 'Email',
     password: 'Password',
     submit: 'Sign in',
-    forgot: 'Forgot your password?',
+    forgot: 'Forgot password?',
     invited: 'I have an invitation',
-    or: 'or',
     incorrect: 'Incorrect credentials',
     unreachable: "Can't reach sign-in, retry",
     tooManyTries: 'Too many tries. Wait a few minutes, or reset your password.',
@@ -47,6 +46,8 @@ export const signInText = {
     accountSubtitle: 'You are joining {{board}} at {{company}} as {{role}}.',
     fullName: 'Full name',
     fullNameHint: 'As your colleagues will see it.',
+    password: 'Choose a password',
+    passwordHint: 'At least {{min}} characters.',
     submit: 'Join the board',
   },
   reset: {
@@ -57,9 +58,9 @@ export const signInText = {
     codeSubtitle:
       'If {{email}} has an account, a code is on its way. It works for {{minutes}} minutes.',
     password: 'New password',
-    passwordHint: 'At least {{min}} characters.',
+    passwordHint:
+      'At least {{min}} characters. Saving it signs you out on every other device.',
     submit: 'Save and sign in',
-    note: 'This signs you out on every other device.',
   },
   mail: {
     invitationSubject: 'You are invited to {{board}}',

@@ -2,6 +2,7 @@ import type { Board, Committee, Membership } from '@domain/people/records';
 import { deviceTimeZone } from '@domain/time';
 import type { Live } from '@typings/live';
 import { mapLive } from '@utils/live';
+import { useIsJoining } from './useJoining';
 import { useList, useRecord, useRecords } from './useLive';
 import { useMembership, useOnline, useSession } from './useSession';
 
@@ -16,6 +17,7 @@ export function useMyBoards(): Live<
 > {
   const { memberships } = useSession();
   const online = useOnline();
+  const joining = useIsJoining();
   const boards = useRecords(
     (memberships ?? []).map(({ boardId }) => ({
       boardId,
@@ -23,7 +25,7 @@ export function useMyBoards(): Live<
       id: boardId,
     })),
   );
-  if (!memberships)
+  if (!memberships || joining)
     return {
       status: online ? 'loading' : 'offline',
       data: undefined,
@@ -38,6 +40,15 @@ export function useMyBoards(): Live<
   );
 }
 
+/** A board that the person administers, preferring the active one. */
+export function useAdministeredBoardId(): string | undefined {
+  const { memberships, activeBoardId } = useSession();
+  const boardIds = (memberships ?? [])
+    .filter(({ role }) => role === 'admin')
+    .map(({ boardId }) => boardId);
+  return boardIds.find(id => id === activeBoardId) ?? boardIds[0];
+}
+
 export function useBoardTimeZone(): string {
   return useBoard().data?.timeZone ?? deviceTimeZone();
 }
@@ -50,4 +61,11 @@ export function useCommittees(): Live<Committee[]> {
     where: [['boardId', '==', boardId]],
     orderBy: ['name', 'asc'],
   });
+}
+
+export function useCommittee(id: string | null): Live<Committee | null> {
+  return mapLive(
+    useCommittees(),
+    all => all.find(committee => committee.id === id) ?? null,
+  );
 }

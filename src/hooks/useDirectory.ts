@@ -8,7 +8,11 @@ import { useMembership } from './useSession';
 
 export type Colleague = DirectoryCard & { fullName: string };
 
-function useCards(): Live<DirectoryCard[]> {
+const isColleague = (card: DirectoryCard): card is Colleague =>
+  card.status === 'active' && card.fullName !== null;
+
+/** Everyone who is or was on the active board. */
+export function useCards(): Live<DirectoryCard[]> {
   const { boardId } = useMembership();
   return useList({
     boardId,
@@ -24,13 +28,18 @@ export function useColleagues(): Live<Colleague[]> {
     () =>
       mapLive(cards, all =>
         all
-          .filter(
-            (card): card is Colleague =>
-              card.status === 'active' && card.fullName !== null,
-          )
+          .filter(isColleague)
           .sort((a, b) => a.fullName.localeCompare(b.fullName)),
       ),
     [cards],
+  );
+}
+
+/** Null for someone who has left the board or asked for deletion. */
+export function useColleague(userId: string): Live<Colleague | null> {
+  return mapLive(
+    useColleagues(),
+    all => all.find(card => card.userId === userId) ?? null,
   );
 }
 

@@ -2,6 +2,7 @@ import { grantsOf } from '@domain/access';
 import { NO_SIGN_IN_LIMIT, type SignInLimit } from '@domain/account/records';
 import { membershipId } from '@domain/ids';
 import type { Membership } from '@domain/people/records';
+import { votesAs } from '@domain/people/voting';
 import type { MembershipChange } from '../core/area';
 import type { Work } from '../core/Work';
 import { lifecycles } from '../lifecycles';
@@ -59,8 +60,7 @@ export async function storeMemberships(
       id,
       boardId,
       committeeIds,
-      votes:
-        merged.role !== 'leader' && (merged.votes ?? merged.role === 'member'),
+      votes: votesAs(merged.role, merged.votes),
       grants: grantsOf({ ...merged, committeeIds }),
     });
     await storeDirectoryCard(work, after);

@@ -1,6 +1,7 @@
 import type { ActionName } from '@domain/contract';
 import { MAX_BOARDS_PER_PERSON, newId } from '@domain/ids';
 import type { Membership } from '@domain/people/records';
+import { votesAs } from '@domain/people/voting';
 import { Refusal } from '@domain/Refusal';
 import { t } from '@domain/text';
 import { storeMemberships } from '../access/memberships';
@@ -32,7 +33,7 @@ export async function admit(
       t('people.errors.tooManyBoards', { max: MAX_BOARDS_PER_PERSON }),
     );
   await storeMemberships(work, boardId, [
-    { userId, role, title, status: 'active', votes: role === 'member' },
+    { userId, role, title, status: 'active', votes: votesAs(role) },
   ]);
   work.set('auditLog', {
     id: newId(),

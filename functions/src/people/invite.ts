@@ -1,4 +1,5 @@
 import { invite } from '@domain/people/contracts';
+import { Refusal } from '@domain/Refusal';
 import { t } from '@domain/text';
 import { activeMembers } from '../access/members';
 import { boardAction, namedBoard } from '../core/action';
@@ -20,6 +21,11 @@ export const inviteAction = boardAction(invite, {
       if (present.has(person.email)) alreadyOnBoard.push(place);
       else sendInvitation(work, { ...person, boardId, role, title });
     });
+    if (alreadyOnBoard.length === people.length)
+      throw new Refusal(
+        t('people.errors.allOnBoard', { count: people.length }),
+        { field: 'people' },
+      );
     return { invited: people.length - alreadyOnBoard.length, alreadyOnBoard };
   },
 });

@@ -1,21 +1,17 @@
-import { openInvitation, type Welcome } from '@domain/people/contracts';
-import { parse, type Action } from '../core/runner';
+import { openInvitation } from '@domain/people/contracts';
+import { publicAction } from '../core/action';
 import { withCode } from './codes';
 import { acceptInvitation } from './invitations';
 import { profileWith, reclaimAddress } from './logins';
 
-/** It keeps no receipt, since that would hold a name where a deletion cannot find it. */
-export const openInvitationAction: Action<
-  typeof openInvitation.input,
-  Welcome
-> = {
-  contract: openInvitation,
-  async perform(_identity, typed) {
-    const attempt = parse(openInvitation.input, typed);
-    const welcome = await withCode('join', attempt, async (work, id) => {
+export const openInvitationAction = publicAction(openInvitation, {
+  // A receipt would keep the person's name where a deletion cannot find it.
+  repeatable: true,
+  async prepare({ input }) {
+    const welcome = await withCode('join', input, async (work, id) => {
       const { boardId, role, fullName } = await work.require('invitations', id);
       const { name, companyName } = await work.require('boards', boardId);
-      const user = await profileWith(work, attempt.email);
+      const user = await profileWith(work, input.email);
       if (user) await acceptInvitation(work, id, user);
       return {
         boardName: name,
@@ -26,7 +22,8 @@ export const openInvitationAction: Action<
       };
     });
     // Single sign-on cannot create the account while another holds its address.
-    if (!welcome.joined) await reclaimAddress(attempt.email);
+    if (!welcome.joined) await reclaimAddress(input.email);
     return welcome;
   },
-};
+  run: ({ prepared }) => prepared,
+});
