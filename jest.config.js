@@ -21,6 +21,8 @@ module.exports = {
       ...project('phone', ['phone'], `${ES_MODULES}|${PHONE_MODULES}`),
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
+      // Metro's conditions, so that Firebase's own React Native build is the one tested.
+      testEnvironmentOptions: { customExportConditions: ['react-native'] },
       transform: { '\\.mjs$': 'babel-jest' },
       setupFiles: [
         'react-native-gesture-handler/jestSetup',

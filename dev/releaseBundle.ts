@@ -25,11 +25,12 @@ export function buildReleaseBundle(platform: 'android' | 'ios'): ReleaseBundle {
     `${bundle}.hbc`,
     bundle,
   ]);
-  const { sources }: { sources: string[] } = JSON.parse(
-    readFileSync(`${bundle}.map`, 'utf8'),
-  );
+  const { sections }: { sections: { map: { sources: string[] } }[] } =
+    JSON.parse(readFileSync(`${bundle}.map`, 'utf8'));
   return {
-    sourceFiles: sources.map(source => relative('.', source)),
+    sourceFiles: sections
+      .flatMap(({ map }) => map.sources)
+      .map(source => relative('.', source)),
     bytecodeMegabytes: statSync(`${bundle}.hbc`).size / 1e6,
   };
 }

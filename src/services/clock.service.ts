@@ -1,4 +1,5 @@
 import type { Instant } from '@domain/time';
+import type { DeviceMemory } from './deviceMemory.service';
 import { unreachable } from './failures';
 
 const TIMEOUT = 20_000;
@@ -10,8 +11,11 @@ export interface Clock {
   measureOffset(): Promise<number>;
 }
 
-export function createClock(clockUrl: string): Clock {
-  let offset = 0;
+export function createClock(
+  clockUrl: string,
+  memory: Pick<DeviceMemory, 'read' | 'write'>,
+): Clock {
+  let offset = Number(memory.read('clockOffset')) || 0;
   return {
     now: () => Date.now() + offset,
     async measureOffset() {
@@ -25,6 +29,7 @@ export function createClock(clockUrl: string): Clock {
         if (!Number.isFinite(now)) throw new Error('The clock gave no time');
         // The server read its clock between asking and now, so a device that is right is left alone.
         offset = now - Math.min(Math.max(now, askedAt), Date.now());
+        memory.write('clockOffset', offset);
         return offset;
       } catch (error) {
         throw unreachable(error);

@@ -1,5 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
-import type { StoredRecord } from '@domain/collections';
+import type { CollectionName, StoredRecord } from '@domain/collections';
 import type { OutboxEntry } from '@typings/outbox';
 import type { Source } from '@typings/source';
 import type { DeviceMemory } from './deviceMemory.service';
@@ -18,7 +18,7 @@ export interface SavedData {
   /** Adds a sent write to the saved lists that it belongs in, listened to or not. */
   absorb(entry: OutboxEntry): void;
   /** Drops a record, and all that hangs on it, from everything saved in a scope. */
-  forget(scope: string, recordId: string): void;
+  forget(scope: string, recordId: string, sparing?: CollectionName): void;
   /** Removes everything under a person's or a board's scope, drafts included. */
   purge(scope: string): void;
 }
@@ -68,11 +68,12 @@ export function createSavedData(memory: DeviceMemory): SavedData {
       const folder = `${recordsIn(scopeOf(entry.userId, entry.record.boardId))}/${entry.collection}`;
       revise(folder, ({ source, data }) => withUnsent(source, data, [entry]));
     },
-    forget(scope, recordId) {
+    forget(scope, recordId, sparing) {
       const isLost = (
         record: StoredRecord & { documentId?: string },
       ): boolean => record.id === recordId || record.documentId === recordId;
-      revise(recordsIn(scope), ({ data }, key) => {
+      revise(recordsIn(scope), ({ source, data }, key) => {
+        if (source.collection === sparing) return data;
         if (!Array.isArray(data))
           return data && (key.includes(recordId) || isLost(data)) ? null : data;
         if (key.includes(recordId)) return [];

@@ -1,3 +1,4 @@
+import type { CollectionName } from '@domain/collections';
 import { connectionChanged } from '@store/slices/device.slice';
 import { createAppStore, type AppStore } from '@store/store';
 import type { Platform } from '@typings/platform';
@@ -28,6 +29,8 @@ export interface Services {
   call: CallAction;
   /** Removes the device's copies of a paper or meeting that the person can no longer see. */
   forget(boardId: string, recordId: string): void;
+  /** The same for a recusal, which leaves the paper's title. */
+  forgetContents(boardId: string, documentId: string): void;
 }
 
 function createServices(platform: Platform): Services {
@@ -37,7 +40,7 @@ function createServices(platform: Platform): Services {
   const store = createAppStore(memory);
   const saved = createSavedData(memory);
   const records = createRecords(firebase, store);
-  const clock = createClock(firebase.clockUrl);
+  const clock = createClock(firebase.clockUrl, memory);
   const live = createLiveData({
     store,
     records,
@@ -54,9 +57,13 @@ function createServices(platform: Platform): Services {
     onSent: saved.absorb,
   });
 
-  function forget(boardId: string, recordId: string): void {
+  function forget(
+    boardId: string,
+    recordId: string,
+    sparing?: CollectionName,
+  ): void {
     const scope = scopeOf(store.getState().session.userId ?? '', boardId);
-    saved.forget(scope, recordId);
+    saved.forget(scope, recordId, sparing);
     downloads.remove(`${scope}/${recordId}`).catch(report);
   }
 
@@ -112,6 +119,8 @@ function createServices(platform: Platform): Services {
     clock,
     session,
     forget,
+    forgetContents: (boardId, documentId) =>
+      forget(boardId, documentId, 'documents'),
     call: createCallAction(firebase, store),
   };
 }
