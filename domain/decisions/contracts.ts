@@ -127,3 +127,10 @@ export const deleteInterest = contract(
   'decisions.deleteInterest',
   z.object({ interestId: recordId }),
 );
+
+export const exportRegister = contract(
+  'decisions.exportRegister',
+  z.object({ boardId: recordId, format: z.enum(['csv']) }),
+).returning<
+  { name: string; mimeType: string } & ({ text: string } | { base64: string })
+>();

@@ -1,3 +1,4 @@
+import type { Attendance, Meeting, Rsvp } from '../meetings/records';
 import type { Board, Committee, Membership } from '../people/records';
 import type { Electorate, Presence, RollCall } from './records';
 
@@ -27,6 +28,26 @@ export function electorateOf(
   return { voterIds, quorum: (committee ?? board).quorum ?? majority };
 }
 
+/** A meeting that is over keeps the voters of its day. */
+export const meetingElectorate = (
+  { status }: Pick<Meeting, 'status'>,
+  rollCall: RollCall | null,
+  current: Electorate,
+): Electorate =>
+  rollCall && status === 'completed'
+    ? { voterIds: rollCall.voterIds, quorum: rollCall.quorum }
+    : current;
+
+export const hasRollCall = ({ status }: Pick<Meeting, 'status'>): boolean =>
+  status !== 'draft' && status !== 'cancelled';
+
+export const PRESENCE_BY_RSVP: Record<Rsvp, Presence | null> = {
+  yes: 'present',
+  no: 'apologies',
+  maybe: null,
+  pending: null,
+};
+
 export const isAttending = (presence: Presence | undefined): boolean =>
   presence === 'present' || presence === 'remote';
 
@@ -55,3 +76,13 @@ export const roomQuorum = (
   rollCall: Electorate & Pick<RollCall, 'presence'>,
   recusedUserIds?: string[],
 ): Quorum => quorumAmong(rollCall, attendingIds(rollCall), recusedUserIds);
+
+/** Whether those who answered yes would make one. */
+export const rsvpQuorum = (
+  electorate: Electorate,
+  attendance: Pick<Attendance, 'userId' | 'rsvp'>[],
+): Quorum =>
+  quorumAmong(
+    electorate,
+    attendance.filter(({ rsvp }) => rsvp === 'yes').map(({ userId }) => userId),
+  );

@@ -94,6 +94,11 @@ export interface Vote {
   castAt: Instant | null;
 }
 
+export interface DeclarationSubject {
+  subjectType: 'agendaItem' | 'resolution';
+  subjectId: string;
+}
+
 /** An interest in one piece of business. Its id is `<agendaItemId or resolutionId>_<userId>`. */
 export interface Declaration {
   id: string;

@@ -1,7 +1,15 @@
 import { canSee, type Viewer } from '../access';
+import type { Paper } from '../documents/records';
+import type { Meeting } from '../meetings/records';
 import type { Instant } from '../time';
 import { isAttending } from './quorum';
-import type { Decision, Resolution, RollCall } from './records';
+import type {
+  AttachedVersion,
+  Decision,
+  Resolution,
+  RollCall,
+  Threshold,
+} from './records';
 
 export const voteId = (resolutionId: string, userId: string): string =>
   `${resolutionId}_${userId}`;
@@ -9,6 +17,19 @@ export const voteId = (resolutionId: string, userId: string): string =>
 export const isWritten = ({
   meetingId,
 }: Pick<Resolution, 'meetingId'>): boolean => meetingId === null;
+
+export const defaultThreshold = (
+  resolution: Pick<Resolution, 'meetingId'>,
+): Threshold => (isWritten(resolution) ? 'unanimous' : 'majority');
+
+export const takesResolutions = ({ status }: Meeting): boolean =>
+  status !== 'completed' && status !== 'cancelled';
+
+export const currentVersionOf = (paper: Paper): AttachedVersion => ({
+  documentId: paper.id,
+  versionId: paper.currentVersionId,
+  version: paper.currentVersion,
+});
 
 export const isDecided = (resolution: Resolution): resolution is Decision =>
   resolution.status === 'decided';
@@ -44,3 +65,13 @@ export function barToVoting(
     ? null
     : 'notPresent';
 }
+
+/** Whether one of its voters has since left the board or committee, or become a leader. */
+export const hasLostVoter = (
+  resolution: Resolution,
+  people: Viewer[],
+): boolean =>
+  eligibleIds(resolution).some(id => {
+    const voter = people.find(({ userId }) => userId === id);
+    return !voter || barToVoting(resolution, voter, null) === 'notVoter';
+  });

@@ -1,4 +1,4 @@
-import { database, type Person, type TestBoard } from './world';
+import { database, transact, type Person, type TestBoard } from './world';
 import type { Choice, Decision, Presence } from '@domain/decisions/records';
 import { DAY, toWallTime } from '@domain/time';
 import { castVote } from '../../functions/src/decisions/castVote';
@@ -73,4 +73,37 @@ export async function addInterest(board: TestBoard, person: Person) {
     nature: 'Shareholder',
   });
   return interestId;
+}
+
+export async function passDeadline(resolutionId: string) {
+  const deadline = Date.now() - 1000;
+  await transact(async work =>
+    work.set('resolutions', {
+      ...(await work.require('resolutions', resolutionId)),
+      deadline,
+    }),
+  );
+  return deadline;
+}
+
+/** Each person's choice by user id; null for a vote that is awaited. */
+export async function votesBy(resolutionId: string) {
+  const votes = await database.list('votes', {
+    where: [['resolutionId', '==', resolutionId]],
+  });
+  return Object.fromEntries(
+    votes.map(({ userId, choice }) => [userId, choice]),
+  );
+}
+
+/** What a person's inbox says about decisions on a resolution or meeting. */
+export async function noticesOf(person: Person, linkId: string) {
+  const notices = await database.list('notifications', {
+    where: [['linkId', '==', linkId]],
+  });
+  return notices
+    .filter(
+      ({ userId, topic }) => userId === person.id && topic === 'decisions',
+    )
+    .map(({ title, body }) => `${title}. ${body}`);
 }

@@ -1,6 +1,6 @@
 import { canSee } from '@domain/access';
 import type { Resolution } from '@domain/decisions/records';
-import { isVotingOpen } from '@domain/decisions/voting';
+import { isVotingOpen, takesResolutions } from '@domain/decisions/voting';
 import type { Meeting } from '@domain/meetings/records';
 import type { Membership } from '@domain/people/records';
 import { Refusal } from '@domain/Refusal';
@@ -33,8 +33,8 @@ export function requireVotingOpen(resolution: Resolution, now: Instant): void {
     throw new Refusal(t(`decisions.errors.notOpen.${resolution.status}`));
 }
 
-export function requireMeetingAhead({ status }: Meeting): void {
-  if (status === 'completed' || status === 'cancelled')
+export function requireMeetingAhead(meeting: Meeting): void {
+  if (!takesResolutions(meeting))
     throw new Refusal(t('decisions.errors.meetingOver'));
 }
 

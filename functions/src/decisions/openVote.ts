@@ -1,7 +1,7 @@
 import { committeeGrant, EVERY_LEADER, EVERY_MEMBER } from '@domain/access';
 import * as contracts from '@domain/decisions/contracts';
 import type { AttachedVersion, Resolution } from '@domain/decisions/records';
-import { eligibleIds } from '@domain/decisions/voting';
+import { currentVersionOf, eligibleIds } from '@domain/decisions/voting';
 import { meetingStatusAt } from '@domain/meetings/status';
 import { Refusal } from '@domain/Refusal';
 import { t } from '@domain/text';
@@ -37,7 +37,7 @@ function writtenForum(
   };
 }
 
-async function currentVersion(
+async function versionToFix(
   work: Work,
   documentId: string,
 ): Promise<AttachedVersion> {
@@ -46,11 +46,7 @@ async function currentVersion(
     throw new Refusal(
       t('decisions.errors.paperHidden', { title: paper.title }),
     );
-  return {
-    documentId,
-    versionId: paper.currentVersionId,
-    version: paper.currentVersion,
-  };
+  return currentVersionOf(paper);
 }
 
 export const openVote = boardAction(contracts.openVote, {
@@ -66,7 +62,7 @@ export const openVote = boardAction(contracts.openVote, {
       ...forum,
       ...(await currentElectorate(work, { boardId, ...forum })),
       versions: await Promise.all(
-        draft.documentIds.map(id => currentVersion(work, id)),
+        draft.documentIds.map(id => versionToFix(work, id)),
       ),
       status: 'open',
       openedAt: work.now,

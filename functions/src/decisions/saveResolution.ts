@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import * as contracts from '@domain/decisions/contracts';
 import type { Resolution } from '@domain/decisions/records';
+import { defaultThreshold } from '@domain/decisions/voting';
 import { Refusal } from '@domain/Refusal';
 import { t } from '@domain/text';
 import { placeOf, toInstant } from '@domain/time';
@@ -13,17 +14,12 @@ import { requireDraft, requireMeetingAhead } from './guards';
 type Input = z.output<typeof contracts.saveResolution.input>;
 type Setting = Pick<
   Resolution,
-  | 'meetingId'
-  | 'agendaItemId'
-  | 'committeeId'
-  | 'deadline'
-  | 'threshold'
-  | 'recusedUserIds'
+  'meetingId' | 'agendaItemId' | 'committeeId' | 'deadline' | 'recusedUserIds'
 >;
 
 async function onAgenda(
   work: Work,
-  { boardId, threshold = 'majority' }: Input,
+  boardId: string,
   agendaItemId: string,
 ): Promise<Setting> {
   const { meetingId, recusedUserIds } = await work.requireOnBoard(
@@ -38,14 +34,13 @@ async function onAgenda(
     // The meeting may still change hands, so opening the vote fills this in.
     committeeId: null,
     deadline: null,
-    threshold,
     recusedUserIds,
   };
 }
 
 async function inWriting(
   work: Work,
-  { boardId, committeeId, deadline: wall, threshold = 'unanimous' }: Input,
+  { boardId, committeeId, deadline: wall }: Input,
   recusedUserIds: string[],
 ): Promise<Setting> {
   const badDeadline = (message: string): Refusal =>
@@ -64,7 +59,6 @@ async function inWriting(
     agendaItemId: null,
     committeeId,
     deadline,
-    threshold,
     recusedUserIds,
   };
 }
@@ -84,13 +78,15 @@ export const saveResolution = boardAction(contracts.saveResolution, {
     );
 
     const { agendaItemId } = before ?? input;
+    const setting = await (agendaItemId
+      ? onAgenda(work, boardId, agendaItemId)
+      : inWriting(work, input, before?.recusedUserIds ?? []));
     const content = {
+      ...setting,
       title: input.title,
       text: input.text,
       documentIds,
-      ...(await (agendaItemId
-        ? onAgenda(work, input, agendaItemId)
-        : inWriting(work, input, before?.recusedUserIds ?? []))),
+      threshold: input.threshold ?? defaultThreshold(setting),
     };
     const { id } = work.set(
       'resolutions',

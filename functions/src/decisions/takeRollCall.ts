@@ -1,4 +1,5 @@
 import * as contracts from '@domain/decisions/contracts';
+import { hasRollCall, meetingElectorate } from '@domain/decisions/quorum';
 import { Refusal } from '@domain/Refusal';
 import { t } from '@domain/text';
 import { requireActiveMember } from '../access/members';
@@ -12,15 +13,18 @@ export const takeRollCall = boardAction(contracts.takeRollCall, {
   target: (reader, { meetingId }) => reader.require('meetings', meetingId),
   audit: ({ target }) => target.title,
   async run({ work, input, boardId, target: meeting }) {
-    if (meeting.status === 'draft' || meeting.status === 'cancelled')
+    if (!hasRollCall(meeting))
       throw new Refusal(t('decisions.errors.noRollCall'));
     await requireMinutesUnapproved(work, meeting.id);
 
     const before = await work.get('rollCalls', meeting.id);
-    const { voterIds, quorum } =
-      before && meeting.status === 'completed'
-        ? before
-        : await currentElectorate(work, meeting);
+    if (!before && Object.keys(input.presence).length === 0)
+      throw new Refusal(t('decisions.errors.nobodyMarked'));
+    const { voterIds, quorum } = meetingElectorate(
+      meeting,
+      before,
+      await currentElectorate(work, meeting),
+    );
     const known = [
       ...meeting.attendeeIds,
       ...voterIds,

@@ -1,0 +1,38 @@
+import { toCsv, type Cell } from '@domain/csv';
+import { CHOICES } from '@domain/decisions/records';
+import { t } from '@domain/text';
+import { dayIn } from '@domain/time';
+import type { Register, RegisterEntry } from './register';
+
+type Column = [heading: string, cellOf: (entry: RegisterEntry) => Cell];
+
+export function registerCsv({ board, entries }: Register): string {
+  const columns: Column[] = [
+    [t('decisions.export.number'), entry => entry.number],
+    [
+      t('decisions.export.date'),
+      entry => dayIn(entry.closedAt, board.timeZone),
+    ],
+    [t('decisions.editor.title'), entry => entry.title],
+    [t('decisions.editor.text'), entry => entry.text],
+    [t('decisions.editor.body'), entry => entry.body],
+    [t('decisions.export.occasion'), entry => entry.occasion],
+    [
+      t('decisions.editor.threshold'),
+      entry => t(`decisions.thresholds.${entry.threshold}`),
+    ],
+    [
+      t('decisions.export.outcome'),
+      entry => t(`decisions.outcomes.${entry.result.outcome}`),
+    ],
+    ...CHOICES.map((choice): Column => [
+      t(`decisions.cast.${choice}`),
+      entry => entry.result.tally[choice],
+    ]),
+    [t('decisions.recused'), entry => entry.recusedNames],
+  ];
+  return toCsv([
+    columns.map(([heading]) => heading),
+    ...entries.map(entry => columns.map(([, cellOf]) => cellOf(entry))),
+  ]);
+}
