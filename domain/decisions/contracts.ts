@@ -51,14 +51,14 @@ export const saveResolution = contract(
   'decisions.saveResolution',
   z.object({
     boardId: recordId,
-    resolutionId: orBlank(recordId),
-    agendaItemId: orBlank(recordId),
-    committeeId: orBlank(recordId),
+    resolutionId: orBlank(recordId).default(null),
+    agendaItemId: orBlank(recordId).default(null),
+    committeeId: orBlank(recordId).default(null),
     title: requiredText(TEXT_LIMITS.title),
     text: requiredText(DECISION_LIMITS.text),
     documentIds: listOf(recordId, DECISION_LIMITS.papers).default([]),
     threshold: z.enum(THRESHOLDS, t('decisions.errors.threshold')).optional(),
-    deadline: orBlank(wallTime),
+    deadline: orBlank(wallTime).default(null),
   }),
 ).returning<{ resolutionId: string }>();
 
@@ -111,11 +111,11 @@ export const saveInterest = contract(
   z
     .object({
       boardId: recordId,
-      interestId: orBlank(recordId),
+      interestId: orBlank(recordId).default(null),
       organisation: requiredText(TEXT_LIMITS.title),
       nature: requiredText(DECISION_LIMITS.nature),
-      since: orBlank(day),
-      until: orBlank(day),
+      since: orBlank(day).default(null),
+      until: orBlank(day).default(null),
     })
     .refine(({ since, until }) => !since || !until || since <= until, {
       path: ['until'],
@@ -130,7 +130,7 @@ export const deleteInterest = contract(
 
 export const exportRegister = contract(
   'decisions.exportRegister',
-  z.object({ boardId: recordId, format: z.enum(['csv']) }),
+  z.object({ boardId: recordId, format: z.enum(['pdf', 'csv']) }),
 ).returning<
   { name: string; mimeType: string } & ({ text: string } | { base64: string })
 >();

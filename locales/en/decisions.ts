@@ -257,10 +257,15 @@ export const decisions = {
   export: {
     action: 'Share or print the register',
     title: 'Register of decisions',
+    subtitle_one: '{{board}}: {{count}} decision, as of {{day}}',
+    subtitle_other: '{{board}}: {{count}} decisions, as of {{day}}',
+    unprintable:
+      'Characters that this typeface lacks are printed as their Unicode numbers in square brackets. The spreadsheet export keeps them.',
+    pdf: 'PDF, to print or send',
     csv: 'Spreadsheet (CSV)',
     number: 'Number',
     date: 'Date',
-    occasion: 'Meeting',
+    occasion: 'Occasion',
     outcome: 'Outcome',
   },
   notices: {

@@ -3,6 +3,7 @@ import type { AgendaItem, Meeting } from '@domain/meetings/records';
 import { refreshPapers } from '../access/papers';
 import type { Reader } from '../core/Reader';
 import type { Work } from '../core/Work';
+import { minutesFollow } from '../minutes/parts';
 import { decideIfDue } from './decide';
 import { refreshVotes, resolutionsOf } from './votes';
 
@@ -98,4 +99,5 @@ export async function storeRecusal(
     work,
     [item, ...resolutions].flatMap(part => part?.documentIds ?? []),
   );
+  await minutesFollow(work, [item?.meetingId]);
 }

@@ -3,6 +3,7 @@ import { t } from '@domain/text';
 import { boardAction, namedBoard } from '../core/action';
 import { readRegister } from './register';
 import { registerCsv } from './registerCsv';
+import { registerPdf } from './registerPdf';
 
 export const exportRegister = boardAction(contracts.exportRegister, {
   allow: 'admin',
@@ -12,7 +13,11 @@ export const exportRegister = boardAction(contracts.exportRegister, {
   async prepare({ boardId, input: { format } }) {
     const register = await readRegister(boardId);
     const name = `${t('decisions.export.title')}.${format}`;
-    return { name, mimeType: 'text/csv', text: registerCsv(register) };
+    if (format === 'csv')
+      return { name, mimeType: 'text/csv', text: registerCsv(register) };
+    const pdf = await registerPdf(register, Date.now());
+    const base64 = Buffer.from(await pdf.arrayBuffer()).toString('base64');
+    return { name, mimeType: 'application/pdf', base64 };
   },
   run: ({ prepared }) => prepared,
 });

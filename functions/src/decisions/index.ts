@@ -5,6 +5,7 @@ import { decideDueResolutions } from './decide';
 import { declareConflict } from './declareConflict';
 import { deleteInterest } from './deleteInterest';
 import { deleteResolution } from './deleteResolution';
+import { exportRegister } from './exportRegister';
 import { openVote } from './openVote';
 import { recordHands } from './recordHands';
 import { reissueResolution } from './reissueResolution';
@@ -27,6 +28,7 @@ export const decisionsArea: Area = {
     closeVote,
     withdrawResolution,
     reissueResolution,
+    exportRegister,
     declareConflict,
     removeDeclaration,
     saveInterest,

@@ -8,6 +8,7 @@ import { placeOf, toInstant } from '@domain/time';
 import { refreshPapers } from '../access/papers';
 import { boardAction, namedBoard } from '../core/action';
 import type { Work } from '../core/Work';
+import { minutesFollow } from '../minutes/parts';
 import { newDraft } from './drafts';
 import { requireDraft, requireMeetingAhead } from './guards';
 
@@ -95,6 +96,7 @@ export const saveResolution = boardAction(contracts.saveResolution, {
         : newDraft(work, { ...content, boardId, replacesId: null }),
     );
     await refreshPapers(work, [...documentIds, ...(before?.documentIds ?? [])]);
+    await minutesFollow(work, [setting.meetingId]);
     return { resolutionId: id };
   },
 });

@@ -1,3 +1,4 @@
+import Printer from 'lucide-react-native/icons/printer';
 import Table from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,10 @@ import { useAction, type Task } from '@hooks/useAction';
 import { usePlatform } from '@hooks/usePlatform';
 import { useMembership } from '@hooks/useSession';
 
-const FORMATS = [{ format: 'csv', icon: Table }] as const;
+const FORMATS = [
+  { format: 'pdf', icon: Printer },
+  { format: 'csv', icon: Table },
+] as const;
 
 /** The task belongs to the screen, since the sheet closes before the file is ready. */
 export type RegisterExportSheetProps = { task: Task; onClose(): void };

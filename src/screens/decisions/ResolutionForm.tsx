@@ -17,8 +17,8 @@ import { placeOf, toWallTime } from '@domain/time';
 import { useAction } from '@hooks/useAction';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useCommittees } from '@hooks/useBoard';
-import { useList } from '@hooks/useLive';
 import { useSchemaForm } from '@hooks/useSchemaForm';
+import { LinkedPapersField } from '@screens/meetings/agenda/LinkedPapersField';
 import { FormPage } from '@screens/shared/FormPage';
 
 export type ResolutionFormProps = {
@@ -36,12 +36,6 @@ export function ResolutionForm({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const committees = useCommittees().data ?? [];
-  const papers =
-    useList({
-      boardId: board.id,
-      collection: 'documents',
-      where: [['boardId', '==', board.id]],
-    }).data ?? [];
   const origin = draft ??
     item ?? { meetingId: null, title: '', documentIds: [] };
   const save = useAction(saveResolution);
@@ -87,12 +81,11 @@ export function ResolutionForm({
           label={t('decisions.editor.text')}
           placeholder={t('decisions.editor.textStart')}
         />
-        <PickerField
-          multiple
+        <LinkedPapersField
           control={control}
           name="documentIds"
           label={t('decisions.editor.papers')}
-          options={papers.map(({ id, title }) => ({ value: id, label: title }))}
+          meetingId={origin.meetingId ?? undefined}
         />
       </Card>
       <Section title={t('decisions.editor.vote')}>
