@@ -1,5 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, type SetStateAction } from 'react';
 import { scopeOf } from '@services/scope';
 import { useServices } from './useServices';
 import { useMembership } from './useSession';
@@ -10,7 +10,7 @@ import { useMembership } from './useSession';
  */
 export function useDeviceValue<Value>(
   name: string,
-): [Value | null, (value: Value | null) => boolean] {
+): [Value | null, (next: SetStateAction<Value | null>) => boolean] {
   const { memory, saved } = useServices();
   const { userId, boardId } = useMembership();
   const key = `${scopeOf(userId, boardId)}/values/${name}`;
@@ -21,7 +21,11 @@ export function useDeviceValue<Value>(
   });
 
   const setValue = useCallback(
-    (value: Value | null): boolean => {
+    (next: SetStateAction<Value | null>): boolean => {
+      const value =
+        next instanceof Function
+          ? next(saved.queryClient.getQueryData<Value>([key]) ?? null)
+          : next;
       saved.queryClient.setQueryData([key], value);
       if (value !== null) return memory.write(key, value);
       memory.remove(key);

@@ -4,6 +4,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { NavyBackdrop } from '@components/common/NavyBackdrop';
 import { MembershipContext, useLanding, useSession } from '@hooks/useSession';
 import { NotificationWatcher } from '@screens/account/NotificationWatcher';
+import { RefusedRsvpWatcher } from '@screens/meetings/rsvp/RefusedRsvpWatcher';
 import { SavedCopiesWatcher } from '@screens/reader/SavedCopiesWatcher';
 import { useColors } from '@theme/ThemeProvider';
 import type { Routes } from '@typings/routes';
@@ -61,6 +62,7 @@ export function RootStack(): ReactElement {
           ))}
         </Root.Navigator>
         {userId && <NotificationWatcher />}
+        {userId && <RefusedRsvpWatcher />}
         {userId && <SavedCopiesWatcher />}
       </NavigationContainer>
     </MembershipContext>
