@@ -25,13 +25,14 @@
       allow update: if owns(resource.data) && changesOnly(['read']) && incoming().read is bool;
     }
 
+    // The server replaces `requestedAt` with its own time.
     match /deletionRequests/{userId} {
       allow get: if isSelf(userId);
       allow create: if isSelf(userId)
         && hasExactly(['userId', 'requestedAt', 'status'])
         && incoming().userId == userId
         && incoming().status == 'received'
-        && isNotInFuture(incoming().requestedAt);
+        && incoming().requestedAt is int;
     }
 
     match /auditLog/{id} {

@@ -61,7 +61,10 @@ export interface NotificationLink {
     | 'thread'
     | 'announcement'
     | 'person';
+  /** The record whose hiding takes the notice back. */
   id: string;
+  /** For a thread, whose `id` is that of its paper, resolution or meeting. */
+  threadId?: string;
 }
 
 export interface Notification {
@@ -73,12 +76,14 @@ export interface Notification {
   body: string;
   linkType: NotificationLink['type'];
   linkId: string;
+  threadId: string | null;
   /** Whoever the text names, so that erasing them erases it. */
   aboutUserId: string | null;
   read: boolean;
   createdAt: Instant;
 }
 
+/** Its id is the person's. */
 export interface DeletionRequest {
   id: string;
   userId: string;

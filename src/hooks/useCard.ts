@@ -1,15 +1,34 @@
 import { membershipId } from '@domain/ids';
 import type { DirectoryCard } from '@domain/people/records';
+import { t } from '@domain/text';
 import type { Live } from '@typings/live';
-import { useRecord } from './useLive';
-import { useSession } from './useSession';
+import type { RecordSource } from '@typings/source';
+import { useRecord, useRecords } from './useLive';
+import { useMembership, useSession } from './useSession';
 
-/** One person's directory card on the active board, without loading the directory. */
+const cardOf = (
+  boardId: string,
+  userId: string,
+): RecordSource<'directory'> => ({
+  boardId,
+  collection: 'directory',
+  id: membershipId(boardId, userId),
+});
+
+/** One person's directory card on the active board, or on the first while none is chosen. */
 export function useCard(userId: string | null): Live<DirectoryCard | null> {
-  const { activeBoardId: boardId } = useSession();
-  return useRecord(
-    boardId && userId
-      ? { boardId, collection: 'directory', id: membershipId(boardId, userId) }
-      : null,
-  );
+  const { activeBoardId, memberships } = useSession();
+  const boardId = activeBoardId ?? memberships?.[0]?.boardId;
+  return useRecord(boardId && userId ? cardOf(boardId, userId) : null);
+}
+
+/** Like `useNameOf`, but reads only these people's cards and not the whole directory. */
+export function useNamesOf(userIds: string[]): (userId: string) => string {
+  const { boardId } = useMembership();
+  const wanted = [...new Set(userIds)];
+  const { data } = useRecords(wanted.map(userId => cardOf(boardId, userId)));
+  return userId =>
+    data
+      ? (data[wanted.indexOf(userId)]?.fullName ?? t('common.formerMember'))
+      : '…';
 }

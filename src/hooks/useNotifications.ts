@@ -1,8 +1,13 @@
+import { useEffect } from 'react';
 import { MAX_BADGE_COUNT } from '@components/common/CountBubble';
 import type { Notification, Topic } from '@domain/account/records';
+import { markSubjectRead, noticesWith } from '@services/notifications.service';
 import type { TabRoutes } from '@typings/routes';
-import { useList } from './useLive';
-import { useMembership, useUserId } from './useSession';
+import { isAbout, type NoticeSubject } from '@utils/noticeRoutes';
+import { useIsWatching } from './useIsWatching';
+import { useList, usePages, type Paged } from './useLive';
+import { useServices } from './useServices';
+import { useMembership, useSession, useUserId } from './useSession';
 
 const TAB_OF_TOPIC: Partial<Record<Topic, keyof TabRoutes>> = {
   meetings: 'Meetings',
@@ -13,19 +18,17 @@ const TAB_OF_TOPIC: Partial<Record<Topic, keyof TabRoutes>> = {
 const NONE: Notification[] = [];
 
 /** The newest unread notices: one small listener per board, which every badge shares. */
-export function useUnread(boardId: string): Notification[] {
+export function useUnread(boardId: string | null): Notification[] {
   const userId = useUserId();
-  const unread = useList({
-    boardId,
-    collection: 'notifications',
-    where: [
-      ['boardId', '==', boardId],
-      ['userId', '==', userId],
-      ['read', '==', false],
-    ],
-    orderBy: ['createdAt', 'desc'],
-    limit: MAX_BADGE_COUNT + 1,
-  });
+  const unread = useList(
+    boardId
+      ? {
+          ...noticesWith({ boardId, userId, read: false }),
+          orderBy: ['createdAt', 'desc'],
+          limit: MAX_BADGE_COUNT + 1,
+        }
+      : null,
+  );
   return unread.data ?? NONE;
 }
 
@@ -40,4 +43,32 @@ export function useTabBadges(): Partial<Record<keyof TabRoutes, number>> {
     badges[tab] = (badges[tab] ?? 0) + 1;
   }
   return badges;
+}
+
+export function useInbox(): Paged<Notification> {
+  const { boardId, userId } = useMembership();
+  return usePages({
+    ...noticesWith({ boardId, userId }),
+    orderBy: ['createdAt', 'desc'],
+    savedAs: 'inbox',
+  });
+}
+
+/** Marks a subject's notices as read while it is on screen, those that arrive meanwhile included. */
+export function useReadWhileShown(subject: NoticeSubject | null): void {
+  const services = useServices();
+  const { userId, activeBoardId: boardId } = useSession();
+  const unread = useUnread(boardId);
+  const watching = useIsWatching();
+  // A full badge list may not reach back to the subject's notices.
+  const cause =
+    subject &&
+    (unread.find(notice => isAbout(notice, subject)) ??
+      unread.at(MAX_BADGE_COUNT));
+  const signature =
+    watching && cause ? JSON.stringify({ ...subject, boardId, userId }) : null;
+  const arrivedAt = cause?.createdAt;
+  useEffect(() => {
+    if (signature) void markSubjectRead(services, JSON.parse(signature));
+  }, [services, signature, arrivedAt]);
 }

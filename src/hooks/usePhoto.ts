@@ -1,6 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import type { DirectoryCard } from '@domain/people/records';
-import { photoUriOf } from '@services/photo.service';
+import { choosePhoto, photoUriOf } from '@services/photo.service';
 import { scopeOf } from '@services/scope';
 import { useServices } from './useServices';
 import { useUserId } from './useSession';
@@ -15,4 +15,9 @@ export function usePhotoUri(card: DirectoryCard | null): string | null {
     networkMode: 'offlineFirst',
   });
   return data ?? null;
+}
+
+export function useChoosePhoto(): () => Promise<boolean> {
+  const services = useServices();
+  return () => choosePhoto(services);
 }

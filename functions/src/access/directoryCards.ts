@@ -40,3 +40,16 @@ export async function storeDirectoryCard(
     phone: reachable?.phone ?? null,
   });
 }
+
+/** Brings a person's card on every board up to date with their profile. */
+export async function refreshDirectoryCards(
+  work: Work,
+  userId: string,
+): Promise<void> {
+  const memberships = await work.list('memberships', {
+    where: [['userId', '==', userId]],
+  });
+  await Promise.all(
+    memberships.map(membership => storeDirectoryCard(work, membership)),
+  );
+}

@@ -18,6 +18,9 @@ export interface Notice {
   mail?: false | ((address: string) => Partial<Mail>);
 }
 
+export const keyedNoticeId = (key: string, userId: string): string =>
+  `${key}_${userId}`;
+
 /** Tells people in their inbox and by mail, as each has chosen. Name only those who may see the subject. */
 export async function notify(
   work: Work,
@@ -44,7 +47,7 @@ export async function notify(
     ]);
     if (!user) return;
     work.set('notifications', {
-      id: key ? `${key}_${userId}` : newId(),
+      id: key ? keyedNoticeId(key, userId) : newId(),
       boardId,
       userId,
       topic,
@@ -52,6 +55,7 @@ export async function notify(
       body,
       linkType: link.type,
       linkId: link.id,
+      threadId: link.threadId ?? null,
       aboutUserId,
       read: settings?.mutedAlerts.includes(topic) ?? false,
       createdAt: work.now,

@@ -1,5 +1,8 @@
 export type AccountRoutes = {
   Notifications: undefined;
   Settings: undefined;
+  Profile: undefined;
+  NotificationChoices: undefined;
+  Deletion: undefined;
   AuditLog: undefined;
 };

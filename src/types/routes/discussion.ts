@@ -1,6 +1,7 @@
-import type { ThreadSubject } from '@domain/discussion/records';
+import type { Thread } from '@domain/discussion/records';
 
 export type DiscussionRoutes = {
-  Thread: { subjectType: ThreadSubject; subjectId: string };
+  Thread: Thread;
   Announcements: undefined;
+  AnnouncementEditor: undefined;
 };
