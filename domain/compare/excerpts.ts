@@ -1,0 +1,129 @@
+import type { Piece } from './align/pieces';
+import {
+  lengthOf,
+  longerSideOf,
+  onBothSides,
+  SIDES,
+  span,
+  type Both,
+  type Side,
+  type Span,
+} from './spans';
+import type { Flow } from './text/Flow';
+
+/** A run of text that is drawn in one way. */
+export interface TextFragment {
+  text: string;
+  /** The space or line break after it. */
+  gap: string;
+  look: 'same' | 'moved' | 'removed' | 'added';
+}
+
+const ROW_TOKENS = 90;
+const LOOK_OF_CHANGE = { before: 'removed', after: 'added' } as const;
+
+export const tokensIn = (pieces: Piece[]): number =>
+  pieces.reduce((sum, piece) => sum + longerSideOf(piece), 0);
+
+function splitPiece(piece: Piece, counts: Both<number>): [Piece, Piece] {
+  const middle = onBothSides(side =>
+    Math.min(piece[side].end, piece[side].start + counts[side]),
+  );
+  return [
+    { ...piece, ...onBothSides(side => span(piece[side].start, middle[side])) },
+    { ...piece, ...onBothSides(side => span(middle[side], piece[side].end)) },
+  ];
+}
+
+/** The first `count` tokens, and the rest. */
+export function cut(pieces: Piece[], count: number): [Piece[], Piece[]] {
+  const parts: [Piece[], Piece[]] = [[], []];
+  let left = count;
+  for (const piece of pieces) {
+    splitPiece(piece, { before: left, after: left }).forEach((half, index) => {
+      if (longerSideOf(half) > 0) parts[index].push(half);
+    });
+    left = Math.max(0, left - longerSideOf(piece));
+  }
+  return parts;
+}
+
+/** The first distance from `nearest` to `furthest` at which a sentence starts; they may be negative. */
+export function distanceToSentence(
+  flow: Flow,
+  from: number,
+  nearest: number,
+  furthest: number,
+): number {
+  let distance = nearest;
+  while (distance !== furthest && !flow.startsSentence(from + distance))
+    distance += Math.sign(furthest - nearest);
+  return Math.abs(distance);
+}
+
+/** Cuts a passage of any length into rows that are each quick to draw. */
+export function inRows(flows: Both<Flow>, pieces: Piece[]): Piece[][] {
+  const rows: Piece[][] = [[]];
+  for (let rest of pieces) {
+    while (longerSideOf(rest) > 0) {
+      if (tokensIn(rows[rows.length - 1]) >= ROW_TOKENS) rows.push([]);
+      const counts = onBothSides(side =>
+        distanceToSentence(
+          flows[side],
+          rest[side].start,
+          ROW_TOKENS,
+          2 * ROW_TOKENS,
+        ),
+      );
+      if (rest.kind === 'same') counts.before = counts.after;
+      const [head, tail] = splitPiece(rest, counts);
+      rows[rows.length - 1].push(head);
+      rest = tail;
+    }
+  }
+  return rows;
+}
+
+/** For one column, where a long removal must end before its replacement begins. */
+export const removalsFirst = (pieces: Piece[]): Piece[] =>
+  pieces.flatMap(piece =>
+    piece.kind === 'changed'
+      ? splitPiece(piece, { before: lengthOf(piece.before), after: 0 })
+      : piece,
+  );
+
+function fragmentOf(
+  flow: Flow,
+  tokens: Span,
+  look: TextFragment['look'],
+): TextFragment {
+  const spaced = flow.textOf(tokens);
+  const text = spaced.trimEnd();
+  return { text, gap: spaced.slice(text.length), look };
+}
+
+/** One version's wording of a row, or both versions' in one column. A cut sentence gets an ellipsis. */
+export function fragmentsOf(
+  flows: Both<Flow>,
+  pieces: Piece[],
+  column: Side | 'both',
+): TextFragment[] {
+  const sides = column === 'both' ? SIDES : [column];
+  const main = sides[sides.length - 1];
+  return pieces
+    .flatMap((piece, index) => {
+      if (piece.kind !== 'same')
+        return sides.map(side =>
+          fragmentOf(flows[side], piece[side], LOOK_OF_CHANGE[side]),
+        );
+      const look = piece.move ? 'moved' : 'same';
+      const fragment = fragmentOf(flows[main], piece[main], look);
+      const { start, end } = piece.after;
+      if (index === 0 && !flows.after.startsSentence(start))
+        fragment.text = `…${fragment.text}`;
+      if (index === pieces.length - 1 && !flows.after.startsSentence(end))
+        fragment.text += '…';
+      return fragment;
+    })
+    .filter(({ text }) => text);
+}
