@@ -15,6 +15,8 @@ export interface SavedData {
   queryClient: QueryClient;
   read(key: string): SourceData | undefined;
   write(key: string, source: Source, data: SourceData): void;
+  /** Every saved copy of a collection's records, from whichever list. */
+  allOf(scope: string, collection: CollectionName): StoredRecord[];
   /** Adds a sent write to the saved lists that it belongs in, listened to or not. */
   absorb(entry: OutboxEntry): void;
   /** Drops a record, and all that hangs on it, from everything saved in a scope. */
@@ -64,6 +66,10 @@ export function createSavedData(memory: DeviceMemory): SavedData {
     read: key =>
       queryClient.getQueryData<SourceData>([key]) ??
       memory.read<Saved>(key)?.data,
+    allOf: (scope, collection) =>
+      memory
+        .keysUnder(`${recordsIn(scope)}/${collection}`)
+        .flatMap(key => memory.read<Saved>(key)?.data ?? []),
     absorb(entry) {
       const folder = `${recordsIn(scopeOf(entry.userId, entry.record.boardId))}/${entry.collection}`;
       revise(folder, ({ source, data }) => withUnsent(source, data, [entry]));

@@ -1,0 +1,75 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Tappable } from '@components/buttons/Tappable';
+import { Card } from '@components/common/Card';
+import { Inline, Stack } from '@components/common/Layout';
+import { Row } from '@components/common/Row';
+import { Text } from '@components/common/Text';
+import { Sheet } from '@components/modals/Sheet';
+import { pageRanges } from '@domain/compare/pageRanges';
+import type { Gap } from '@domain/compare/search/boardSearch';
+import { GrowingGroup } from './GrowingGroup';
+
+export type SearchGapsProps = { gaps: Gap[]; addButtons: ReactNode };
+
+/** Says what was not searched, and offers to fetch what can be. */
+export function SearchGaps({
+  gaps,
+  addButtons,
+}: SearchGapsProps): ReactElement {
+  const { t } = useTranslation();
+  const [listing, setListing] = useState(false);
+  const whole = gaps.filter(({ reason }) => reason !== 'pages').length;
+
+  const reasonFor = (gap: Gap): string =>
+    gap.reason === 'pages'
+      ? t('compare.search.reasons.pages', {
+          count: gap.pages.length,
+          pages: pageRanges(gap.pages),
+        })
+      : t(`compare.search.reasons.${gap.reason}`);
+
+  return (
+    <Card stripe="gold">
+      <Inline>
+        <Stack grow gap="none">
+          {whole > 0 && (
+            <Text variant="detail">
+              {t('compare.search.notSearched', { count: whole })}
+            </Text>
+          )}
+          {gaps.length > whole && (
+            <Text variant="detail">
+              {t('compare.search.partlySearched', {
+                count: gaps.length - whole,
+              })}
+            </Text>
+          )}
+        </Stack>
+        <Tappable onPress={() => setListing(true)}>
+          <Text variant="detailStrong" color="goldText">
+            {t('compare.search.seeWhich')}
+          </Text>
+        </Tappable>
+      </Inline>
+      {gaps.some(({ reason }) => reason === 'notSaved') && addButtons}
+      {listing && (
+        <Sheet
+          title={t('compare.search.gaps')}
+          onClose={() => setListing(false)}
+        >
+          <GrowingGroup items={gaps} first={25}>
+            {gap => (
+              <Row
+                key={gap.paper.id}
+                compact
+                title={gap.paper.title}
+                detail={reasonFor(gap)}
+              />
+            )}
+          </GrowingGroup>
+        </Sheet>
+      )}
+    </Card>
+  );
+}
