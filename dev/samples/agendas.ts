@@ -19,7 +19,7 @@ const AGENDAS: Record<string, SampleItem[]> = {
   ],
   [TITLES.lastMeeting]: [
     ['Welcome and declarations of interest', 'alasdair', 10],
-    ['Half-year results', 'tomas', 50],
+    ['Half-year results', 'tomas', 50, 'Half-year results'],
     ['Safety performance', 'hugh', 35],
     [DEFERRED_ITEM, 'wei', 20],
   ],
@@ -43,7 +43,7 @@ const AGENDAS: Record<string, SampleItem[]> = {
   [TITLES.trusteesMeeting]: [
     ['Chair’s welcome', 'calvin', 10],
     ['Grants programme', 'sunita', 45, TITLES.grantsReport],
-    ['Treasurer’s report', 'miriam', 30],
+    ['Treasurer’s report', 'miriam', 30, 'Treasurer’s report'],
   ],
 };
 
@@ -57,12 +57,13 @@ async function writeAgenda(
     status,
   } = await titled('meetings', meetingTitle);
   const secretary = as(secretaryOf(boardId));
-  for (const [title, presenterUserId, minutes] of items) {
+  for (const [title, presenterUserId, minutes, paper] of items) {
     const { agendaItemId } = await addAgendaItem.perform(secretary, {
       meetingId,
       title,
       presenterUserId,
       minutes,
+      documentIds: paper ? [(await titled('documents', paper)).id] : [],
     });
     if (status === 'completed')
       await setAgendaStatus.perform(secretary, {

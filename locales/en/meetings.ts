@@ -50,7 +50,7 @@ export const meetings = {
     start: 'Start',
     end: 'End',
     timeZone: 'Time zone',
-    timeZoneHint: 'Enter times in this zone. Everyone sees them in their own.',
+    timeZoneHint: 'Everyone sees the times in their own zone.',
     rsvpDeadline: 'RSVP deadline',
     rsvpDeadlineHint: 'Without one, people can answer until the start.',
     askAgain: 'Ask for RSVPs again',
@@ -64,10 +64,8 @@ export const meetings = {
     boardHint: 'Everyone on the board sees it.',
     committeeHint: 'Only the committee, its guests and administrators see it.',
     everyone: 'Invite everyone',
-    everyoneHint_one:
-      '{{count}} person, and anyone who joins before it is held.',
-    everyoneHint_other:
-      '{{count}} people, and anyone who joins before it is held.',
+    everyoneHint_one: '{{count}} person, and anyone who joins',
+    everyoneHint_other: '{{count}} people, and anyone who joins',
     guests: 'Guests',
     guestsHint:
       'Guests see the meeting and its agenda, but not papers restricted to the committee.',
@@ -151,7 +149,7 @@ export const meetings = {
     people_other: '{{count}} attendees',
     guest: 'Guest',
     empty: 'Nobody is invited.',
-    adminHint: 'Tap a person to record their answer, also after the deadline.',
+    adminHint: 'Tap a person to record their answer.',
     answerFor: 'Answer for {{name}}',
   },
   remind: {
