@@ -1,3 +1,4 @@
 import type { Area } from '../core/area';
+import { remindToRead } from './remindToRead';
 
-export const readerArea: Area = { actions: [] };
+export const readerArea: Area = { actions: [remindToRead] };

@@ -4,9 +4,12 @@ export type ReaderRoutes = {
     versionId?: string;
     page?: number;
     find?: string;
+    /** Reads on through the other papers of this meeting's board book. */
+    meetingId?: string;
   };
   BoardBook: { meetingId: string };
   EngagementOverview: undefined;
   Engagement: { documentId: string };
+  Preparation: { meetingId: string };
   Storage: undefined;
 };

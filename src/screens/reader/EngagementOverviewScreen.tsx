@@ -1,0 +1,69 @@
+import ChartBar from 'lucide-react-native/icons/chart-bar';
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LiveList } from '@components/common/LiveList';
+import { Loaded } from '@components/common/Loaded';
+import { RowCard } from '@components/common/RowCard';
+import { Section } from '@components/common/Section';
+import { formatInstant } from '@domain/time';
+import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useEngagementSubjects } from '@hooks/useViewEvents';
+import { Page } from '@screens/shared/Page';
+
+/** The way to the engagement of the coming meetings, and of each paper. */
+export function EngagementOverviewScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const { meetings, papers } = useEngagementSubjects();
+
+  const header = (
+    <>
+      <Section title={t('reader.preparation.title')}>
+        <Loaded
+          compact
+          live={meetings}
+          empty={{ icon: ChartBar, title: t('reader.engagement.noMeetings') }}
+        >
+          {coming =>
+            coming.map(({ id, title, startAt }) => (
+              <RowCard
+                key={id}
+                icon={ChartBar}
+                tone="gold"
+                title={title}
+                detail={formatInstant(startAt, 'weekdayDate')}
+                onPress={() => navigate('Preparation', { meetingId: id })}
+              />
+            ))
+          }
+        </Loaded>
+      </Section>
+      <Section title={t('reader.engagement.papers')} />
+    </>
+  );
+
+  return (
+    <Page title={t('reader.engagement.title')}>
+      <LiveList
+        live={papers.list}
+        onEndReached={papers.loadMore}
+        header={header}
+        empty={{
+          icon: FileText,
+          title: t('reader.book.empty'),
+          hint: t('reader.engagement.noPapersHint'),
+        }}
+        renderItem={paper => (
+          <RowCard
+            compact
+            icon={FileText}
+            title={paper.title}
+            detail={`${t('reader.version', { version: paper.currentVersion })} · ${formatInstant(paper.publishedAt, 'date')}`}
+            onPress={() => navigate('Engagement', { documentId: paper.id })}
+          />
+        )}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,135 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Search from 'lucide-react-native/icons/search';
+import {
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { PageSize } from '@domain/documents/pageText';
+import type { BoardBook } from '@domain/reader/book';
+import { useAnnotationEditor } from '@hooks/useAnnotationEditor';
+import { useVersionNotes } from '@hooks/useAnnotations';
+import type { ReadingPlace } from '@hooks/useReadingPlace';
+import { FindBar } from '@screens/compare/FindBar';
+import { Page } from '@screens/shared/Page';
+import { themedStyles } from '@theme/ThemeProvider';
+import { trayHeight } from '../tray/ToolTray';
+import { Desk, type DeskProps } from './Desk';
+import { PaperNotices } from './PaperNotices';
+import { ViewerSheets, type OpenSheet } from './ViewerSheets';
+
+const NO_HITS: DeskProps['hits'] = [];
+
+export type OpenPaperProps = {
+  place: ReadingPlace;
+  book: BoardBook | undefined;
+  find: string | undefined;
+};
+
+/** The viewer of a paper that the person may read. */
+export function OpenPaper({ place, book, find }: OpenPaperProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { paper, version, page, goToPage } = place;
+  const notes = useVersionNotes(version);
+  const editor = useAnnotationEditor(version, goToPage);
+  const [sheet, setSheet] = useState<OpenSheet>(null);
+  const [finding, setFinding] = useState(find !== undefined);
+  const [hits, setHits] = useState(NO_HITS);
+  const [sought, setSought] = useState<DeskProps['sought']>(null);
+
+  const room = useRef<ComponentRef<typeof View>>(null);
+  const [{ width, height }, setRoom] = useState<PageSize>({
+    width: 0,
+    height: 0,
+  });
+  const stage = useMemo(
+    () => ({ width, height, covered: trayHeight(width) }),
+    [width, height],
+  );
+  // Measured before the first frame, so that the page does not wait for a layout event.
+  useLayoutEffect(() => {
+    if (room.current) setRoom(room.current.getBoundingClientRect());
+  }, []);
+
+  return (
+    <Page
+      title={paper.title}
+      subtitle={[
+        book && t('reader.book.title'),
+        t('reader.version', { version: version.version }),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
+      titleAction={
+        book && {
+          label: t('reader.book.contentsOf', { title: paper.title }),
+          onPress: () => setSheet('contents'),
+        }
+      }
+      actions={[
+        {
+          icon: Search,
+          label: t('reader.viewer.find'),
+          onPress: () => setFinding(!finding),
+        },
+        {
+          icon: Ellipsis,
+          label: t('common.moreActions'),
+          onPress: () => setSheet('menu'),
+        },
+      ]}
+    >
+      <View key={version.id}>
+        <PaperNotices place={place} />
+        {finding && (
+          <FindBar
+            version={version}
+            initialQuery={find}
+            page={page}
+            onGoToPage={goToPage}
+            onMarks={setHits}
+            onClose={() => setFinding(false)}
+          />
+        )}
+      </View>
+      <View
+        ref={room}
+        style={styles.room}
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.width > 0 && setRoom(layout)
+        }
+      >
+        {width > 0 && (
+          <Desk
+            place={place}
+            stage={stage}
+            notes={notes}
+            editor={editor}
+            hits={finding ? hits : NO_HITS}
+            sought={sought}
+            onOpen={setSheet}
+          />
+        )}
+      </View>
+      <ViewerSheets
+        sheet={sheet}
+        place={place}
+        book={book}
+        notes={notes}
+        editor={editor}
+        onOpen={setSheet}
+        onSeek={annotation => setSought({ annotation })}
+      />
+    </Page>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  room: { flex: 1, overflow: 'hidden', backgroundColor: colors.navyTint },
+}));

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OptionSheet } from '@components/modals/OptionSheet';
+import { formatInstant } from '@domain/time';
+import type { ReadingPlace } from '@hooks/useReadingPlace';
+
+export type VersionsSheetProps = { place: ReadingPlace; onClose(): void };
+
+export function VersionsSheet({
+  place,
+  onClose,
+}: VersionsSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const options = place.versions.map(
+    ({ id, version, withdrawn, uploadedAt, pageCount }) => ({
+      value: id,
+      label: t('reader.version', { version }),
+      detail: [
+        withdrawn && t('reader.viewer.withdrawn'),
+        id === place.paper.currentVersionId && t('reader.viewer.current'),
+        formatInstant(uploadedAt, 'dateTime'),
+        t('reader.pages', { count: pageCount }),
+      ]
+        .filter(Boolean)
+        .join(' · '),
+    }),
+  );
+  return (
+    <OptionSheet
+      title={t('reader.viewer.versions')}
+      options={options}
+      chosen={[place.version.id]}
+      onPress={versionId =>
+        versionId !== place.version.id &&
+        place.goTo({ documentId: place.paper.id, versionId })
+      }
+      onClose={onClose}
+    />
+  );
+}
