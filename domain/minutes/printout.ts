@@ -1,3 +1,5 @@
+import { t } from '../text';
+
 /** One piece of a formal text. Screens and PDFs are drawn from the same blocks, so they agree. */
 export type Block =
   | { kind: 'heading' | 'paragraph' | 'note'; text: string }
@@ -17,3 +19,14 @@ export interface Printout {
 /** How a character that the typeface lacks is printed: `[U+738B]`. */
 export const characterCode = (character: string): string =>
   `[U+${(character.codePointAt(0) ?? 0).toString(16).toUpperCase().padStart(4, '0')}]`;
+
+const CHARACTERS_NAMED = 40;
+
+export function unprintableText(unprintable: string): string {
+  const characters = [...unprintable];
+  const more = characters.length > CHARACTERS_NAMED ? ' …' : '';
+  return t('minutes.unprintable', {
+    characters: characters.slice(0, CHARACTERS_NAMED).join(' ') + more,
+    example: characterCode(characters[0]),
+  });
+}

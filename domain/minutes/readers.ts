@@ -1,4 +1,4 @@
-import { committeeGrant, userGrant, type Viewer } from '../access';
+import { committeeGrant, EVERY_MEMBER, userGrant, type Viewer } from '../access';
 import type { Paper } from '../documents/records';
 import type { AgendaItem, Meeting } from '../meetings/records';
 import type { Readers } from './records';
@@ -9,13 +9,12 @@ import type { Readers } from './records';
  */
 export function readersOfItem(
   meeting: Pick<Meeting, 'audience' | 'committeeId'>,
-  { recusedUserIds }: Pick<AgendaItem, 'recusedUserIds'>,
-  papers: Pick<Paper, 'accessCommitteeIds'>[],
+  item: Pick<AgendaItem, 'recusedUserIds'>,
+  papers: Pick<Paper, 'accessCommitteeIds' | 'minutesAccess'>[],
   people: Pick<Viewer, 'userId' | 'grants'>[],
 ): Readers | null {
-  const gates = papers
-    .map(paper => paper.accessCommitteeIds.map(committeeGrant))
-    .filter(gate => gate.length > 0);
+  const recusedUserIds = [...new Set([item, ...papers.map(paper => paper.minutesAccess)].flatMap(part => part?.recusedUserIds ?? []))];
+const gates = papers.map(paper => paper.minutesAccess?.audience ?? paper.accessCommitteeIds.map(committeeGrant)).filter(gate => gate.length > 0 && !gate.includes(EVERY_MEMBER));
   if (gates.length === 0)
     return recusedUserIds.length > 0
       ? { audience: meeting.audience, recusedUserIds }

@@ -69,7 +69,6 @@ export const home = {
     declined: 'Declined',
     overdue: 'Overdue',
     actionItem: 'Action item',
-    span: '{{start}} – {{end}}',
     empty: 'Nothing is coming up',
     emptyHint:
       'Meetings and your open action items from every board appear here.',

@@ -2,15 +2,10 @@ export const minutes = {
   title: 'Minutes',
   start: 'Draft the minutes',
   startHint:
-    'They are filled in from the roll call, agenda, decisions and action items.',
-  notCirculated: 'The minutes are not out yet',
-  notCirculatedHint: 'You will be told when the draft is circulated.',
+    'A draft is filled in from the roll call, agenda, decisions and action items.',
   status: { draft: 'Draft', circulated: 'For comment', approved: 'Approved' },
-  named: {
-    draft: 'Draft minutes',
-    circulated: 'Draft minutes',
-    approved: 'Approved minutes',
-  },
+  draft: 'Draft minutes',
+ approved: 'Approved minutes',
   standing: {
     draft: 'Only administrators can read this draft',
     circulated: 'Circulated on {{date}}',
@@ -22,9 +17,8 @@ export const minutes = {
   withheld: 'The rest of this item is in a confidential annex.',
   amended: 'Amended {{time}}',
   filed: 'Filed papers',
-  share: 'Share or print',
-  shareNamed: 'Share or print {{title}}',
-  shareLogged: 'Each export is recorded in the audit log.',
+  share: 'Share or print {{title}}',
+  shareLogged: 'Sharing or printing a paper is recorded in the audit log.',
   pages_one: '1 page',
   pages_other: '{{count}} pages',
   editor: {

@@ -3,6 +3,7 @@ import type { Paper } from '@domain/documents/records';
 import { sortKey, titleKey } from '@domain/documents/titles';
 import type { AgendaItem } from '@domain/meetings/records';
 import type { Work } from '../core/Work';
+import { minutesFollow } from '../minutes/parts';
 import { retractHiddenNotices } from './members';
 
 /** A presenter gains a paper only once the meeting is published. */
@@ -52,7 +53,8 @@ export async function storePaper(
   });
   if (before?.audience.some(entry => !stored.audience.includes(entry)))
     await retractHiddenNotices(work, stored);
-  return stored;
+  await minutesFollow(work, [...items, ...resolutions].map(({ meetingId }) => meetingId));
+ return stored;
 }
 
 /** Call it after changing the presenter, recusals or papers of an agenda item or resolution. */

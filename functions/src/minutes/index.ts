@@ -1,4 +1,5 @@
 import type { Area } from '../core/area';
+import { approveMinutes } from './approveMinutes';
 import { checkMinutes } from './checkMinutes';
 import { circulateMinutes } from './circulateMinutes';
 import { exportMinutes } from './exportMinutes';
@@ -10,7 +11,6 @@ export const minutesArea: Area = {
     startMinutes,
     saveMinutesText,
     circulateMinutes,
-    checkMinutes,
-    exportMinutes,
+    checkMinutes, approveMinutes, exportMinutes,
   ],
 };

@@ -1,5 +1,4 @@
-import { readFileSync } from 'node:fs';
-import { create, type Font } from 'fontkit';
+import type { Font } from 'fontkit';
 import { characterCode, type Printout } from '@domain/minutes/printout';
 
 const FILES = {
@@ -16,7 +15,7 @@ let fonts: Font[] | undefined;
 
 function canPrint(character: string): boolean {
   fonts ??= (Object.keys(FILES) as Face[]).map(
-    face => create(readFileSync(fontPath(face))) as Font,
+    face => require('fontkit').openSync(fontPath(face)),
   );
   return (
     character === '\n' ||

@@ -1,5 +1,4 @@
 import { buffer } from 'node:stream/consumers';
-import PdfDocument from 'pdfkit';
 import type { Block, Printout } from '@domain/minutes/printout';
 import { t } from '@domain/text';
 import { fontPath, printable, type Face } from './typeface';
@@ -33,6 +32,7 @@ const STYLES = {
 type Style = keyof typeof STYLES;
 
 const LINE = 16;
+const LETTERS_PER_LINE = 75;
 
 function styled(pdf: Pdf, style: Style): Pdf {
   const [face, size, color] = STYLES[style];
@@ -47,11 +47,15 @@ function write(
   indent = 0,
 ): void {
   const left = MARGIN + indent;
-  styled(pdf, style).text(printable(text), left, pdf.y, {
+  // A new page resets the font.
+ const restyle = (): Pdf => styled(pdf, style);
+ pdf.on('pageAdded', restyle);
+ restyle().text(printable(text), left, pdf.y, {
     width: RIGHT - left,
     lineGap: 3.5,
   });
-  pdf.y += gapAfter;
+  pdf.off('pageAdded', restyle);
+ pdf.y += gapAfter;
 }
 
 /** Starts a new page unless this many lines still fit. */
@@ -93,7 +97,7 @@ function writeBlock(pdf: Pdf, block: Block): void {
     }
     case 'decision':
       pdf.y += 3;
-      keepLines(pdf, 4);
+      keepLines(pdf, Math.min(3 + block.text.length / LETTERS_PER_LINE, 14));
       barred(pdf, () => {
         write(pdf, 'strong', block.label, 2, DECISION_INDENT);
         write(pdf, 'paragraph', block.text, 2, DECISION_INDENT);
@@ -127,6 +131,8 @@ export async function typeset({
   footer,
   blocks,
 }: Printout): Promise<Blob> {
+  // Loaded on use, since it would slow the start of every function.
+  const PdfDocument: Pdf = require('pdfkit');
   const pdf = new PdfDocument({
     size: [PAGE_WIDTH, PAGE_HEIGHT],
     margin: MARGIN,

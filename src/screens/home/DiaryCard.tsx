@@ -1,4 +1,3 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
@@ -7,8 +6,9 @@ import { RowCard } from '@components/common/RowCard';
 import { Tag } from '@components/common/Tag';
 import { Text } from '@components/common/Text';
 import type { DiaryEntry, MeetingEntry } from '@domain/home/diary';
-import { formatDay, formatInstant } from '@domain/time';
+import { formatDay } from '@domain/time';
 import { useOpenBoard } from '@hooks/useOpenBoard';
+import { MeetingRow } from '@screens/meetings/MeetingRow';
 
 function MeetingCard({
   board,
@@ -20,44 +20,16 @@ function MeetingCard({
   const openBoard = useOpenBoard();
   const clashing = clashes.length > 0;
   return (
-    <RowCard
-      icon={CalendarDays}
-      tone={declined ? 'grey' : 'navy'}
-      stripe={clashing ? 'red' : undefined}
-      title={meeting.title}
-      detail={[
-        board.name,
-        t('home.allBoards.span', {
-          start: formatInstant(meeting.startAt, 'time'),
-          end: formatInstant(meeting.endAt, 'time'),
-        }),
-      ]}
-      tag={
-        (clashing && (
-          <Tag
-            tone="red"
-            icon={TriangleAlert}
-            label={t('home.allBoards.clash')}
-          />
-        )) ||
-        (declined && <Tag tone="grey" label={t('home.allBoards.declined')} />)
-      }
-      onPress={() =>
-        openBoard(board.id, {
-          name: 'Meeting',
-          params: { meetingId: meeting.id },
-        })
-      }
-    >
-      {clashes.map(other => (
-        <Text key={other.meeting.id} variant="detail" color="redText">
-          {t('home.allBoards.clashesWith', {
-            title: other.meeting.title,
-            board: other.board.name,
-          })}
-        </Text>
-      ))}
-    </RowCard>
+<MeetingRow meeting={meeting} boardZone={board.timeZone} note={board.name} stripe={clashing ? 'red' : undefined}
+ onPress={() => openBoard(board.id, { name: 'Meeting', params: { meetingId: meeting.id } })}>
+{declined && <Tag tone="grey" label={t('home.allBoards.declined')} />}
+{clashing && <Tag tone="red" icon={TriangleAlert} label={t('home.allBoards.clash')} />}
+{clashes.map(other => (
+ <Text key={other.meeting.id} variant="detail" color="redText">
+  {t('home.allBoards.clashesWith', { title: other.meeting.title, board: other.board.name })}
+ </Text>
+))}
+</MeetingRow>
   );
 }
 

@@ -1,4 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
@@ -7,10 +8,12 @@ import { Hero } from '@components/common/Hero';
 import { Loaded } from '@components/common/Loaded';
 import { Section } from '@components/common/Section';
 import { daysUntil } from '@domain/home/days';
+import { meetingTime } from '@domain/meetings/meetingTime';
 import type { Meeting } from '@domain/meetings/records';
 import { meetingStatusAt } from '@domain/meetings/status';
-import { formatInstant, type Instant } from '@domain/time';
+import type { Instant } from '@domain/time';
 import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useBoardTimeZone } from '@hooks/useBoard';
 import { BookProgress } from '@screens/reader/BookProgress';
 import type { Live } from '@typings/live';
 
@@ -25,6 +28,7 @@ export function NextMeetingSection({
 }: NextMeetingSectionProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
+ const zone = useBoardTimeZone();
 
   function countdownTo(meeting: Meeting): string {
     if (meetingStatusAt(meeting, now) === 'in_progress')
@@ -52,10 +56,8 @@ export function NextMeetingSection({
             status={countdownTo(meeting)}
             title={meeting.title}
             facts={[
-              {
-                icon: CalendarDays,
-                text: formatInstant(meeting.startAt, 'dateTime'),
-              },
+              { icon: CalendarDays, text: meetingTime(meeting, zone).day },
+{ icon: Clock, text: meetingTime(meeting, zone).hours },
               { icon: MapPin, text: meeting.location },
               {
                 icon: Video,

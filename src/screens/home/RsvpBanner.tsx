@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@components/common/Banner';
 import type { Meeting } from '@domain/meetings/records';
-import { meetingStatusAt } from '@domain/meetings/status';
+import { isRsvpOpen } from '@domain/meetings/rsvp';
 import { formatInstant, type Instant } from '@domain/time';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useMyAnswers } from '@hooks/useDiary';
@@ -19,8 +19,7 @@ export function RsvpBanner({
   const answers = useMyAnswers(
     meetings.filter(
       meeting =>
-        meetingStatusAt(meeting, now) === 'scheduled' &&
-        now < (meeting.rsvpDeadline ?? Infinity),
+        isRsvpOpen(meeting, now),
     ),
   );
   const meetingId = answers.find(({ rsvp }) => rsvp === 'pending')?.meetingId;

@@ -1,1 +1,4 @@
-export type MinutesRoutes = { Minutes: { meetingId: string } };
+export type MinutesRoutes = {
+  Minutes: { meetingId: string };
+  MinutesText: { meetingId: string; partKey: string; heading: string };
+};
