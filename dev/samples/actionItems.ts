@@ -21,25 +21,69 @@ interface SampleItem {
 const ITEMS: SampleItem[] = [
   {
     title: 'Review the crane incident report with the harbour master',
-    details: 'Confirm that the three recommendations are in place at both terminals, and report back to the board.',
+    details:
+      'Confirm that the three recommendations are in place at both terminals, and report back to the board.',
     owner: 'marcus',
     dueInDays: -1,
     raisedUnder: 3,
   },
-  { title: 'Circulate the revised cash-flow forecast', owner: 'tomas', dueInDays: 1, raisedUnder: 2, status: 'in_progress' },
-  { title: 'Meet the lenders about covenant headroom', owner: 'priya', dueInDays: 6, raisedUnder: 2 },
-  { title: 'Send comments on the draft pay policy', owner: 'marcus', dueInDays: 9 },
-  { title: 'Propose next year’s board calendar', owner: 'eleanor', dueInDays: 21 },
-  { title: 'Add near-miss figures to the monthly report', owner: 'hugh', dueInDays: -20, raisedUnder: 3, status: 'done' },
-  { title: 'Visit the Eastside clinic before the grants review', owner: 'eleanor', dueInDays: 8, board: BRIGHTWATER },
-  { title: 'Draft the reserves policy', owner: 'miriam', dueInDays: 11, board: BRIGHTWATER },
+  {
+    title: 'Circulate the revised cash-flow forecast',
+    owner: 'tomas',
+    dueInDays: 1,
+    raisedUnder: 2,
+    status: 'in_progress',
+  },
+  {
+    title: 'Meet the lenders about covenant headroom',
+    owner: 'priya',
+    dueInDays: 6,
+    raisedUnder: 2,
+  },
+  {
+    title: 'Send comments on the draft pay policy',
+    owner: 'marcus',
+    dueInDays: 9,
+  },
+  {
+    title: 'Propose next year’s board calendar',
+    owner: 'eleanor',
+    dueInDays: 21,
+  },
+  {
+    title: 'Add near-miss figures to the monthly report',
+    owner: 'hugh',
+    dueInDays: -20,
+    raisedUnder: 3,
+    status: 'done',
+  },
+  {
+    title: 'Visit the Eastside clinic before the grants review',
+    owner: 'eleanor',
+    dueInDays: 8,
+    board: BRIGHTWATER,
+  },
+  {
+    title: 'Draft the reserves policy',
+    owner: 'miriam',
+    dueInDays: 11,
+    board: BRIGHTWATER,
+  },
 ];
 
 export async function sampleActionItems(): Promise<void> {
   const meeting = await titled('meetings', TITLES.lastMeeting);
   const agenda = await agendaOf(database, meeting.id);
 
-  async function assign({ title, details, owner, dueInDays, raisedUnder, status, board = HALDEN }: SampleItem): Promise<void> {
+  async function assign({
+    title,
+    details,
+    owner,
+    dueInDays,
+    raisedUnder,
+    status,
+    board = HALDEN,
+  }: SampleItem): Promise<void> {
     const secretary = as(secretaryOf(board.id));
     const source = agenda.find(({ position }) => position === raisedUnder);
     const { actionItemId } = await createActionItemAction.perform(secretary, {
@@ -53,7 +97,11 @@ export async function sampleActionItems(): Promise<void> {
         agendaItemId: source?.id,
       },
     });
-    if (status) await setActionItemStatusAction.perform(secretary, { actionItemId, status });
+    if (status)
+      await setActionItemStatusAction.perform(secretary, {
+        actionItemId,
+        status,
+      });
   }
 
   await Promise.all(ITEMS.map(assign));

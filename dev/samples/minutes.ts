@@ -5,11 +5,18 @@ import { writeMinutes } from '../fixtures/minutes';
 import { as, titled, TITLES } from './cast';
 import { OLDER_MEETING } from './meetings';
 
-async function minute(title: string, status: Minutes['status'], itemTexts: string[], closing: string): Promise<void> {
+async function minute(
+  title: string,
+  status: Minutes['status'],
+  itemTexts: string[],
+  closing: string,
+): Promise<void> {
   const { id } = await titled('meetings', title);
   const agenda = await agendaOf(database, id);
   await writeMinutes(as('eleanor'), id, status, {
-    ...Object.fromEntries(itemTexts.map((text, index) => [agenda[index].id, text])),
+    ...Object.fromEntries(
+      itemTexts.map((text, index) => [agenda[index].id, text]),
+    ),
     [CLOSING]: closing,
   });
 }

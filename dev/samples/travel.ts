@@ -7,7 +7,9 @@ export async function sampleTravel(): Promise<void> {
   const day = dayIn(meeting.startAt, meeting.timeZone);
   const eve = addDays(day, -1);
   await Promise.all([
-    ...['eleanor', 'hugh', 'tomas'].map(userId => storeTravelPlan(meeting, userId)),
+    ...['eleanor', 'hugh', 'tomas'].map(userId =>
+      storeTravelPlan(meeting, userId),
+    ),
     storeTravelPlan(meeting, 'priya', {
       mode: 'air',
       arriveAt: `${eve}T18:25`,

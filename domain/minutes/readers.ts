@@ -1,4 +1,9 @@
-import { committeeGrant, EVERY_MEMBER, userGrant, type Viewer } from '../access';
+import {
+  committeeGrant,
+  EVERY_MEMBER,
+  userGrant,
+  type Viewer,
+} from '../access';
 import type { Paper } from '../documents/records';
 import type { AgendaItem, Meeting } from '../meetings/records';
 import type { Readers } from './records';
@@ -13,8 +18,21 @@ export function readersOfItem(
   papers: Pick<Paper, 'accessCommitteeIds' | 'minutesAccess'>[],
   people: Pick<Viewer, 'userId' | 'grants'>[],
 ): Readers | null {
-  const recusedUserIds = [...new Set([item, ...papers.map(paper => paper.minutesAccess)].flatMap(part => part?.recusedUserIds ?? []))];
-const gates = papers.map(paper => paper.minutesAccess?.audience ?? paper.accessCommitteeIds.map(committeeGrant)).filter(gate => gate.length > 0 && !gate.includes(EVERY_MEMBER));
+  const recusedUserIds = [
+    ...new Set(
+      [item, ...papers.map(paper => paper.minutesAccess)].flatMap(
+        part => part?.recusedUserIds ?? [],
+      ),
+    ),
+  ];
+  const gates = papers
+    .filter(paper => paper.minutesAccess || paper.accessCommitteeIds.length > 0)
+    .map(
+      paper =>
+        paper.minutesAccess?.audience ??
+        paper.accessCommitteeIds.map(committeeGrant),
+    )
+    .filter(gate => !gate.includes(EVERY_MEMBER));
   if (gates.length === 0)
     return recusedUserIds.length > 0
       ? { audience: meeting.audience, recusedUserIds }

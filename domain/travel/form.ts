@@ -33,7 +33,7 @@ const instantIn = (
 const inOrder = <Value extends string | number>(
   first: Value | null,
   second: Value | null,
-): boolean => first === null || second === null || first <= second;
+): boolean => first === null || second === null || !(first > second);
 
 /** Times are typed as the clocks at the meeting show them. */
 export const travelForm = (

@@ -5,7 +5,7 @@ export const minutes = {
     'A draft is filled in from the roll call, agenda, decisions and action items.',
   status: { draft: 'Draft', circulated: 'For comment', approved: 'Approved' },
   draft: 'Draft minutes',
- approved: 'Approved minutes',
+  approved: 'Approved minutes',
   standing: {
     draft: 'Only administrators can read this draft',
     circulated: 'Circulated on {{date}}',

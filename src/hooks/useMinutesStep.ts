@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@components/modals/FeedbackProvider';
-import { approveMinutes, checkMinutes, circulateMinutes } from '@domain/minutes/contracts';
+import {
+  approveMinutes,
+  checkMinutes,
+  circulateMinutes,
+} from '@domain/minutes/contracts';
 import { unprintableText } from '@domain/minutes/printout';
 import type { Minutes } from '@domain/minutes/records';
 import { useTask } from './useAction';
@@ -8,12 +12,15 @@ import { useUnsavedTexts } from './useMinutesText';
 import { useServices } from './useServices';
 
 /** Takes minutes one step on: a draft is circulated, and circulated minutes are approved. */
-export function useMinutesStep({ id: meetingId, status, revision }: Minutes): { busy: boolean; advance(): void } {
+export function useMinutesStep({ id: meetingId, status, revision }: Minutes): {
+  busy: boolean;
+  advance(): void;
+} {
   const { t } = useTranslation();
   const { call } = useServices();
   const { confirm, toast } = useFeedback();
   const { busy, run } = useTask();
-  const [unsaved] = useUnsavedTexts(meetingId);
+  const unsaved = useUnsavedTexts(meetingId);
 
   async function approve(): Promise<void> {
     const { annexes, unprintable } = await call(checkMinutes, { meetingId });

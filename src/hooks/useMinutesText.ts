@@ -10,11 +10,11 @@ type TextPlace = MinutesRoutes['MinutesText'];
 export type UnsavedText = TextPlace & TextEdit;
 export type SavedText = Pick<MinutesPart, 'text' | 'revision' | 'savedBy'>;
 
+const keptAs = (meetingId: string): string => `minutes/${meetingId}`;
+
 /** What was typed on this device and has not reached the server. */
-export function useUnsavedTexts(meetingId: string): [UnsavedText[], (texts: UnsavedText[]) => boolean] {
-  const [texts, setTexts] = useDeviceValue<UnsavedText[]>(`minutes/${meetingId}`);
-  return [texts ?? [], setTexts];
-}
+export const useUnsavedTexts = (meetingId: string): UnsavedText[] =>
+  useDeviceValue<UnsavedText[]>(keptAs(meetingId))[0] ?? [];
 
 export interface MinutesText {
   text: string;
@@ -30,18 +30,27 @@ export interface MinutesText {
   save(): Promise<void>;
 }
 
-export function useMinutesText(place: TextPlace, saved: SavedText): MinutesText {
+export function useMinutesText(
+  place: TextPlace,
+  saved: SavedText,
+): MinutesText {
   const { meetingId, partKey: key } = place;
   const send = useAction(saveMinutesText);
-  const [unsavedTexts, keep] = useUnsavedTexts(meetingId);
+  const [unsavedTexts, keep] = useDeviceValue<UnsavedText[]>(keptAs(meetingId));
   // The device's copy answers a moment late, which would make the caret jump.
-  const [edit, setEdit] = useState<TextEdit | null>(unsavedTexts.find(({ partKey }) => partKey === key) ?? null);
+  const [edit, setEdit] = useState<TextEdit | null>(
+    unsavedTexts?.find(({ partKey }) => partKey === key) ?? null,
+  );
   const [kept, setKept] = useState(true);
 
   function change(next: TextEdit | null): void {
-    const others = unsavedTexts.filter(({ partKey }) => partKey !== key);
     setEdit(next);
-    setKept(keep(next ? [...others, { ...place, ...next }] : others));
+    setKept(
+      keep(before => [
+        ...(before ?? []).filter(({ partKey }) => partKey !== key),
+        ...(next ? [{ ...place, ...next }] : []),
+      ]),
+    );
   }
 
   return {
@@ -49,11 +58,22 @@ export function useMinutesText(place: TextPlace, saved: SavedText): MinutesText 
     unsaved: edit !== null,
     kept,
     overtaken: edit !== null && isOvertaken(edit, saved),
-    type: text => change(text === saved.text ? null : { text, baseRevision: edit?.baseRevision ?? saved.revision }),
+    type: text =>
+      change(
+        text === saved.text
+          ? null
+          : { text, baseRevision: edit?.baseRevision ?? saved.revision },
+      ),
     settle: text => change({ text, baseRevision: saved.revision }),
     discard: () => change(null),
     async save() {
-      if (edit) await send({ meetingId, key, text: edit.text, baseRevision: edit.baseRevision });
+      if (edit)
+        await send({
+          meetingId,
+          key,
+          text: edit.text,
+          baseRevision: edit.baseRevision,
+        });
       change(null);
     },
   };

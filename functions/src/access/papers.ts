@@ -53,8 +53,11 @@ export async function storePaper(
   });
   if (before?.audience.some(entry => !stored.audience.includes(entry)))
     await retractHiddenNotices(work, stored);
-  await minutesFollow(work, [...items, ...resolutions].map(({ meetingId }) => meetingId));
- return stored;
+  await minutesFollow(
+    work,
+    [...items, ...resolutions].map(({ meetingId }) => meetingId),
+  );
+  return stored;
 }
 
 /** Call it after changing the presenter, recusals or papers of an agenda item or resolution. */

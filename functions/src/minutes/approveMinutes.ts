@@ -17,7 +17,8 @@ import { unprintableIn } from './typeface';
 import { typeset } from './typeset';
 
 function requireAsSeen({ status, revision }: Minutes, seen: number): void {
-  if (status !== 'circulated') throw new Refusal(t('minutes.errors.notCirculated'));
+  if (status !== 'circulated')
+    throw new Refusal(t('minutes.errors.notCirculated'));
   if (revision !== seen) throw new Refusal(t('minutes.errors.changed'));
 }
 
@@ -28,18 +29,31 @@ export const approveMinutes = boardAction(contracts.approveMinutes, {
     const approval = { userId, at: Date.now() };
     const filings = await filingsFor(database, meeting, approval);
     const unprintable = unprintableIn(filings.map(({ printout }) => printout));
-    if ([...unprintable].some(character => !input.unprintable.includes(character)))
+    if (
+      [...unprintable].some(character => !input.unprintable.includes(character))
+    )
       throw new Refusal(unprintableText(unprintable));
 
     const files = [];
     for (const { printout } of filings) {
-      const bytes = new Uint8Array(await (await typeset(printout)).arrayBuffer());
+      const bytes = new Uint8Array(
+        await (await typeset(printout)).arrayBuffer(),
+      );
       files.push(await prepareServerPdf({ boardId, userId }, bytes));
     }
     return { approval, filings, files };
   },
-  async run({ work, input, boardId, target: meeting, prepared: { approval, filings, files } }) {
-    const minutes = await refreshParts(work, await unapprovedMinutes(work, meeting));
+  async run({
+    work,
+    input,
+    boardId,
+    target: meeting,
+    prepared: { approval, filings, files },
+  }) {
+    const minutes = await refreshParts(
+      work,
+      await unapprovedMinutes(work, meeting),
+    );
     requireAsSeen(minutes, input.revision);
     // The PDFs were set outside this transaction.
     if (!isDeepStrictEqual(await filingsFor(work, meeting, approval), filings))
@@ -58,7 +72,12 @@ export const approveMinutes = boardAction(contracts.approveMinutes, {
       });
       documentIds.push(paper.id);
     }
-    work.set('minutes', { ...minutes, status: 'approved', approvedAt: approval.at, documentIds });
+    work.set('minutes', {
+      ...minutes,
+      status: 'approved',
+      approvedAt: approval.at,
+      documentIds,
+    });
     await announceMinutes(work, meeting, 'approved', approval.userId);
   },
 });

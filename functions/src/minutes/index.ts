@@ -11,6 +11,8 @@ export const minutesArea: Area = {
     startMinutes,
     saveMinutesText,
     circulateMinutes,
-    checkMinutes, approveMinutes, exportMinutes,
+    checkMinutes,
+    approveMinutes,
+    exportMinutes,
   ],
 };

@@ -14,8 +14,8 @@ export const fontPath = (face: Face): string =>
 let fonts: Font[] | undefined;
 
 function canPrint(character: string): boolean {
-  fonts ??= (Object.keys(FILES) as Face[]).map(
-    face => require('fontkit').openSync(fontPath(face)),
+  fonts ??= (Object.keys(FILES) as Face[]).map(face =>
+    require('fontkit').openSync(fontPath(face)),
   );
   return (
     character === '\n' ||

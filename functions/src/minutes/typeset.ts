@@ -48,14 +48,14 @@ function write(
 ): void {
   const left = MARGIN + indent;
   // A new page resets the font.
- const restyle = (): Pdf => styled(pdf, style);
- pdf.on('pageAdded', restyle);
- restyle().text(printable(text), left, pdf.y, {
+  const restyle = (): Pdf => styled(pdf, style);
+  pdf.on('pageAdded', restyle);
+  restyle().text(printable(text), left, pdf.y, {
     width: RIGHT - left,
     lineGap: 3.5,
   });
   pdf.off('pageAdded', restyle);
- pdf.y += gapAfter;
+  pdf.y += gapAfter;
 }
 
 /** Starts a new page unless this many lines still fit. */

@@ -20,16 +20,35 @@ function MeetingCard({
   const openBoard = useOpenBoard();
   const clashing = clashes.length > 0;
   return (
-<MeetingRow meeting={meeting} boardZone={board.timeZone} note={board.name} stripe={clashing ? 'red' : undefined}
- onPress={() => openBoard(board.id, { name: 'Meeting', params: { meetingId: meeting.id } })}>
-{declined && <Tag tone="grey" label={t('home.allBoards.declined')} />}
-{clashing && <Tag tone="red" icon={TriangleAlert} label={t('home.allBoards.clash')} />}
-{clashes.map(other => (
- <Text key={other.meeting.id} variant="detail" color="redText">
-  {t('home.allBoards.clashesWith', { title: other.meeting.title, board: other.board.name })}
- </Text>
-))}
-</MeetingRow>
+    <MeetingRow
+      meeting={meeting}
+      boardZone={board.timeZone}
+      note={board.name}
+      stripe={clashing ? 'red' : undefined}
+      onPress={() =>
+        openBoard(board.id, {
+          name: 'Meeting',
+          params: { meetingId: meeting.id },
+        })
+      }
+    >
+      {declined && <Tag tone="grey" label={t('home.allBoards.declined')} />}
+      {clashing && (
+        <Tag
+          tone="red"
+          icon={TriangleAlert}
+          label={t('home.allBoards.clash')}
+        />
+      )}
+      {clashes.map(other => (
+        <Text key={other.meeting.id} variant="detail" color="redText">
+          {t('home.allBoards.clashesWith', {
+            title: other.meeting.title,
+            board: other.board.name,
+          })}
+        </Text>
+      ))}
+    </MeetingRow>
   );
 }
 

@@ -28,7 +28,7 @@ export function NextMeetingSection({
 }: NextMeetingSectionProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
- const zone = useBoardTimeZone();
+  const zone = useBoardTimeZone();
 
   function countdownTo(meeting: Meeting): string {
     if (meetingStatusAt(meeting, now) === 'in_progress')
@@ -57,7 +57,7 @@ export function NextMeetingSection({
             title={meeting.title}
             facts={[
               { icon: CalendarDays, text: meetingTime(meeting, zone).day },
-{ icon: Clock, text: meetingTime(meeting, zone).hours },
+              { icon: Clock, text: meetingTime(meeting, zone).hours },
               { icon: MapPin, text: meeting.location },
               {
                 icon: Video,

@@ -17,10 +17,7 @@ export function RsvpBanner({
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const answers = useMyAnswers(
-    meetings.filter(
-      meeting =>
-        isRsvpOpen(meeting, now),
-    ),
+    meetings.filter(meeting => isRsvpOpen(meeting, now)),
   );
   const meetingId = answers.find(({ rsvp }) => rsvp === 'pending')?.meetingId;
   const meeting = meetings.find(({ id }) => id === meetingId);

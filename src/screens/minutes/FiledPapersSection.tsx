@@ -19,27 +19,43 @@ import { mapLive } from '@utils/live';
 
 export type FiledPapersSectionProps = { minutes: Minutes };
 
-export function FiledPapersSection({ minutes: { id, documentIds } }: FiledPapersSectionProps): ReactElement {
+export function FiledPapersSection({
+  minutes: { id, documentIds },
+}: FiledPapersSectionProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const me = useMembership();
   const share = useShareMinutes(id);
   const { busy, run } = useTask();
-  const papers = mapLive(usePapersById(documentIds), found => found.filter(paper => canOpen(me, paper)));
+  const papers = mapLive(usePapersById(documentIds), found =>
+    found.filter(paper => canOpen(me, paper)),
+  );
   return (
     <Section title={t('minutes.filed')}>
-      <Loaded compact live={papers} empty={{ icon: FileLock, ...t('common.gone', { returnObjects: true }) }}>
+      <Loaded
+        compact
+        live={papers}
+        empty={{ icon: FileLock, ...t('common.gone', { returnObjects: true }) }}
+      >
         {filed =>
           filed.map(paper => (
             <RowCard
               key={paper.id}
-              {...(paper.id === documentIds[0] ? { icon: FileCheck, tone: 'green' } : { icon: FileLock })}
+              {...(paper.id === documentIds[0]
+                ? { icon: FileCheck, tone: 'green' }
+                : { icon: FileLock })}
               title={paper.title}
               detail={t('minutes.pages', { count: paper.pageCount })}
               onPress={() => navigate('Viewer', { documentId: paper.id })}
               control={
                 me.role === 'admin' && (
-                  <IconButton variant="tinted" icon={Share2} label={t('minutes.share', { title: paper.title })} disabled={busy} onPress={() => run(() => share(paper))} />
+                  <IconButton
+                    variant="tinted"
+                    icon={Share2}
+                    label={t('minutes.share', { title: paper.title })}
+                    disabled={busy}
+                    onPress={() => run(() => share(paper))}
+                  />
                 )
               }
             />

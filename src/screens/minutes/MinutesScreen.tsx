@@ -32,17 +32,28 @@ type MinutesProps = { meeting: Meeting; minutes: Minutes };
 function Passages({ meeting, minutes }: MinutesProps): ReactNode {
   return (
     <Loaded live={usePassages(meeting, minutes)}>
-      {passages => passages.map(passage => <PassageCard key={passage.key} minutes={minutes} passage={passage} />)}
+      {passages =>
+        passages.map(passage => (
+          <PassageCard key={passage.key} minutes={minutes} passage={passage} />
+        ))
+      }
     </Loaded>
   );
 }
 
-function NextStepButton({ minutes }: Pick<MinutesProps, 'minutes'>): ReactElement {
+function NextStepButton({
+  minutes,
+}: Pick<MinutesProps, 'minutes'>): ReactElement {
   const { t } = useTranslation();
   const { busy, advance } = useMinutesStep(minutes);
   const isDraft = minutes.status === 'draft';
   return (
-    <Button icon={isDraft ? Send : Stamp} label={t(isDraft ? 'minutes.circulate.action' : 'minutes.approve.action')} busy={busy} onPress={advance} />
+    <Button
+      icon={isDraft ? Send : Stamp}
+      label={t(isDraft ? 'minutes.circulate.action' : 'minutes.approve.action')}
+      busy={busy}
+      onPress={advance}
+    />
   );
 }
 
@@ -50,18 +61,28 @@ function MinutesPage({ meeting, minutes }: MinutesProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const isAdmin = useIsAdmin();
-  const [unsaved] = useUnsavedTexts(meeting.id);
+  const unsaved = useUnsavedTexts(meeting.id);
   const { status } = minutes;
   const ended = meeting.status === 'completed';
   const editable = isAdmin && status !== 'approved';
   return (
-    <Page title={t('minutes.title')} footer={editable && ended && <NextStepButton minutes={minutes} />}>
+    <Page
+      title={t('minutes.title')}
+      footer={editable && ended && <NextStepButton minutes={minutes} />}
+    >
       <Scroller>
         <Hero
           status={t(`minutes.status.${status}`)}
           title={meeting.title}
           facts={[
-            { icon: CalendarDays, text: formatInstant(meeting.startAt, 'longDate', meeting.timeZone) },
+            {
+              icon: CalendarDays,
+              text: formatInstant(
+                meeting.startAt,
+                'longDate',
+                meeting.timeZone,
+              ),
+            },
             { icon: NotebookPen, text: standingText(minutes) },
           ]}
         />
@@ -72,11 +93,17 @@ function MinutesPage({ meeting, minutes }: MinutesProps): ReactElement {
             tone="gold"
             title={t('minutes.editor.unsaved', { heading })}
             text={t('minutes.editor.unsavedHint')}
-            onPress={() => navigate('MinutesText', { meetingId, partKey, heading })}
+            onPress={() =>
+              navigate('MinutesText', { meetingId, partKey, heading })
+            }
           />
         ))}
-        {status === 'circulated' && <ThreadRow subjectType="minutes" subjectId={meeting.id} />}
-        {(editable || status === 'circulated') && <Passages meeting={meeting} minutes={minutes} />}
+        {status === 'circulated' && (
+          <ThreadRow subjectType="minutes" subjectId={meeting.id} />
+        )}
+        {(editable || status === 'circulated') && (
+          <Passages meeting={meeting} minutes={minutes} />
+        )}
         {status === 'approved' && <FiledPapersSection minutes={minutes} />}
       </Scroller>
     </Page>

@@ -20,9 +20,19 @@ import { useIsAdmin } from '@hooks/useSession';
 import { allLive } from '@utils/live';
 import { standingText } from './standingText';
 
-const STATUS_TONES = { draft: 'grey', circulated: 'gold', approved: 'green' } as const;
+const STATUS_TONES = {
+  draft: 'grey',
+  circulated: 'gold',
+  approved: 'green',
+} as const;
 
-function MinutesCard({ meetingId, minutes }: { meetingId: string; minutes: Minutes | null }): ReactElement {
+function MinutesCard({
+  meetingId,
+  minutes,
+}: {
+  meetingId: string;
+  minutes: Minutes | null;
+}): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const start = useAction(startMinutes);
@@ -34,7 +44,13 @@ function MinutesCard({ meetingId, minutes }: { meetingId: string; minutes: Minut
         <Text variant="detail" color="secondary">
           {t('minutes.startHint')}
         </Text>
-        <Button variant="navy" icon={NotebookPen} label={t('minutes.start')} busy={busy} onPress={() => run(() => start({ meetingId }).then(open))} />
+        <Button
+          variant="navy"
+          icon={NotebookPen}
+          label={t('minutes.start')}
+          busy={busy}
+          onPress={() => run(() => start({ meetingId }).then(open))}
+        />
       </Card>
     );
   const tone = STATUS_TONES[minutes.status];
@@ -42,9 +58,15 @@ function MinutesCard({ meetingId, minutes }: { meetingId: string; minutes: Minut
     <RowCard
       icon={NotebookPen}
       tone={tone}
-      title={t(minutes.status === 'approved' ? 'minutes.approved' : 'minutes.draft')}
+      title={t(
+        minutes.status === 'approved' ? 'minutes.approved' : 'minutes.draft',
+      )}
       detail={standingText(minutes)}
-      tag={minutes.status === 'circulated' && <Tag tone={tone} label={t('minutes.status.circulated')} />}
+      tag={
+        minutes.status === 'circulated' && (
+          <Tag tone={tone} label={t('minutes.status.circulated')} />
+        )
+      }
       onPress={open}
     />
   );
@@ -62,7 +84,9 @@ export function MinutesSection({ meeting }: MinutesSectionProps): ReactNode {
   return (
     <Section title={t('minutes.title')}>
       <Loaded compact live={allLive({ minutes })}>
-        {loaded => <MinutesCard meetingId={meeting.id} minutes={loaded.minutes} />}
+        {loaded => (
+          <MinutesCard meetingId={meeting.id} minutes={loaded.minutes} />
+        )}
       </Loaded>
     </Section>
   );

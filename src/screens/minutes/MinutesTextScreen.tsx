@@ -19,7 +19,13 @@ import { OvertakenBanner } from './OvertakenBanner';
 /** An item that joined the agenda late has no part until its first save. */
 const NOTHING_SAVED: SavedText = { text: '', revision: 0, savedBy: null };
 
-function TextEditor({ place, saved }: { place: Routes['MinutesText']; saved: SavedText }): ReactElement {
+function TextEditor({
+  place,
+  saved,
+}: {
+  place: Routes['MinutesText'];
+  saved: SavedText;
+}): ReactElement {
   const { t } = useTranslation();
   const { goBack } = useAppNavigation();
   const confirmDiscard = useConfirmDiscard();
@@ -47,11 +53,24 @@ function TextEditor({ place, saved }: { place: Routes['MinutesText']; saved: Sav
         failure: null,
         unsaved: mine.unsaved && !mine.kept,
       }}
-      secondary={mine.unsaved && <Button variant="outlined" label={t('minutes.editor.discard')} disabled={busy} onPress={discard} />}
+      secondary={
+        mine.unsaved && (
+          <Button
+            variant="outlined"
+            label={t('minutes.editor.discard')}
+            disabled={busy}
+            onPress={discard}
+          />
+        )
+      }
     >
       {mine.overtaken && <OvertakenBanner theirs={saved} mine={mine} />}
       <Card>
-        <FieldFrame label={t('minutes.editor.label')} hint={t('minutes.editor.kept')} error={mine.kept ? undefined : t('minutes.editor.notKept')}>
+        <FieldFrame
+          label={t('minutes.editor.label')}
+          hint={t('minutes.editor.kept')}
+          error={mine.kept ? undefined : t('minutes.editor.notKept')}
+        >
           <TextBox
             kind="paragraph"
             label={t('minutes.editor.label')}
@@ -67,13 +86,20 @@ function TextEditor({ place, saved }: { place: Routes['MinutesText']; saved: Sav
   );
 }
 
-export function MinutesTextScreen({ route: { params } }: ScreenProps<'MinutesText'>): ReactNode {
+export function MinutesTextScreen({
+  route: { params },
+}: ScreenProps<'MinutesText'>): ReactNode {
   const { meetingId, partKey, heading } = params;
   const minutes = useMinutes(meetingId);
-  const parts = useMinuteParts(meetingId, minutes.data?.partKeys.filter(key => key === partKey) ?? []);
+  const parts = useMinuteParts(
+    meetingId,
+    minutes.data?.partKeys.filter(key => key === partKey) ?? [],
+  );
   return (
     <PageWhenLoaded title={heading} live={allLive({ minutes, parts })}>
-      {({ parts: [saved = NOTHING_SAVED] }) => <TextEditor place={params} saved={saved} />}
+      {({ parts: [saved = NOTHING_SAVED] }) => (
+        <TextEditor place={params} saved={saved} />
+      )}
     </PageWhenLoaded>
   );
 }

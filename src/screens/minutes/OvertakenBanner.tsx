@@ -11,21 +11,45 @@ import type { MinutesText, SavedText } from '@hooks/useMinutesText';
 export type OvertakenBannerProps = { theirs: SavedText; mine: MinutesText };
 
 /** Shows what a second editor saved, and has the writer choose what becomes of it. */
-export function OvertakenBanner({ theirs, mine }: OvertakenBannerProps): ReactElement {
+export function OvertakenBanner({
+  theirs,
+  mine,
+}: OvertakenBannerProps): ReactElement {
   const { t } = useTranslation();
   const { confirm } = useFeedback();
   const nameOf = useNameOf();
 
   async function replace(): Promise<void> {
-    const question = t('minutes.editor.replaceQuestion', { returnObjects: true });
-    if (await confirm({ ...question, destructive: true })) mine.settle(mine.text);
+    const question = t('minutes.editor.replaceQuestion', {
+      returnObjects: true,
+    });
+    if (await confirm({ ...question, destructive: true }))
+      mine.settle(mine.text);
   }
 
   return (
-    <Banner tone="gold" title={t('minutes.editor.overtaken', { name: nameOf(theirs.savedBy ?? '') })} text={theirs.text || t('minutes.editor.emptied')}>
+    <Banner
+      tone="gold"
+      title={t('minutes.editor.overtaken', {
+        name: nameOf(theirs.savedBy ?? ''),
+      })}
+      text={theirs.text || t('minutes.editor.emptied')}
+    >
       <Inline wrap>
-        <Button grow compact variant="navy" label={t('minutes.editor.keepBoth')} onPress={() => mine.settle(bothTexts(theirs.text, mine.text))} />
-        <Button grow compact variant="outlined" label={t('minutes.editor.keepMine')} onPress={replace} />
+        <Button
+          grow
+          compact
+          variant="navy"
+          label={t('minutes.editor.keepBoth')}
+          onPress={() => mine.settle(bothTexts(theirs.text, mine.text))}
+        />
+        <Button
+          grow
+          compact
+          variant="outlined"
+          label={t('minutes.editor.keepMine')}
+          onPress={replace}
+        />
       </Inline>
     </Banner>
   );

@@ -18,7 +18,10 @@ import { BlockView } from './BlockView';
 
 export type PassageCardProps = { minutes: Minutes; passage: Passage };
 
-export function PassageCard({ minutes, passage }: PassageCardProps): ReactElement | null {
+export function PassageCard({
+  minutes,
+  passage,
+}: PassageCardProps): ReactElement | null {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const isAdmin = useIsAdmin();
@@ -38,10 +41,23 @@ export function PassageCard({ minutes, passage }: PassageCardProps): ReactElemen
           <BlockView key={index} block={block} />
         ))}
       </Stack>
-      {annex && <Banner icon={Lock} title={t('minutes.annexTag')} text={t('minutes.annexHint')} />}
-      {withheld && <Banner icon={Lock} tone="grey" text={t('minutes.withheld')} />}
+      {annex && (
+        <Banner
+          icon={Lock}
+          title={t('minutes.annexTag')}
+          text={t('minutes.annexHint')}
+        />
+      )}
+      {withheld && (
+        <Banner icon={Lock} tone="grey" text={t('minutes.withheld')} />
+      )}
       {savedAt > (minutes.circulatedAt ?? Infinity) && (
-        <Tag tone="gold" label={t('minutes.amended', { time: formatInstant(savedAt, 'dateTime') })} />
+        <Tag
+          tone="gold"
+          label={t('minutes.amended', {
+            time: formatInstant(savedAt, 'dateTime'),
+          })}
+        />
       )}
       {isAdmin && (
         <Inline>
@@ -51,7 +67,13 @@ export function PassageCard({ minutes, passage }: PassageCardProps): ReactElemen
             icon={part?.text ? Pencil : Plus}
             label={label}
             spokenLabel={t('common.labelled', { label, value: heading })}
-            onPress={() => navigate('MinutesText', { meetingId: minutes.id, partKey: key, heading })}
+            onPress={() =>
+              navigate('MinutesText', {
+                meetingId: minutes.id,
+                partKey: key,
+                heading,
+              })
+            }
           />
         </Inline>
       )}

@@ -5,20 +5,37 @@ import { HOUR } from '@domain/time';
 const now = Date.parse('2027-03-09T02:00Z');
 const london = { id: 'london', timeZone: 'Europe/London' };
 const newYork = { id: 'newYork', timeZone: 'America/New_York' };
-const meeting = (id, from, to) => ({ id, startAt: now + from * HOUR, endAt: now + to * HOUR });
+const meeting = (id, from, to) => ({
+  id,
+  startAt: now + from * HOUR,
+  endAt: now + to * HOUR,
+});
 const item = (id, dueDate) => ({ id, dueDate, status: 'open' });
 
 test('meetings clash when they overlap, unless they only touch or one was declined', () => {
   const diary = diaryOf(
     [
-      { board: london, meetings: [meeting('a', 8, 10), meeting('c', 11, 12)], actionItems: [] },
-      { board: newYork, meetings: [meeting('b', 9, 11), meeting('d', 11.5, 13)], actionItems: [] },
+      {
+        board: london,
+        meetings: [meeting('a', 8, 10), meeting('c', 11, 12)],
+        actionItems: [],
+      },
+      {
+        board: newYork,
+        meetings: [meeting('b', 9, 11), meeting('d', 11.5, 13)],
+        actionItems: [],
+      },
     ],
     ['d'],
     now,
     'UTC',
   );
-  expect(diary.map(({ id, clashes }) => [id, clashes.map(other => other.meeting.id)])).toEqual([
+  expect(
+    diary.map(({ id, clashes }) => [
+      id,
+      clashes.map(other => other.meeting.id),
+    ]),
+  ).toEqual([
     ['a', ['b']],
     ['b', ['a']],
     ['c', []],
@@ -29,8 +46,19 @@ test('meetings clash when they overlap, unless they only touch or one was declin
 test('overdue items lead, each judged in the zone of its own board', () => {
   const diary = diaryOf(
     [
-      { board: newYork, meetings: [], actionItems: [item('later', '2027-03-09'), item('tonight', '2027-03-08')] },
-      { board: london, meetings: [meeting('meeting', 8, 10)], actionItems: [item('late', '2027-03-08')] },
+      {
+        board: newYork,
+        meetings: [],
+        actionItems: [
+          item('later', '2027-03-09'),
+          item('tonight', '2027-03-08'),
+        ],
+      },
+      {
+        board: london,
+        meetings: [meeting('meeting', 8, 10)],
+        actionItems: [item('late', '2027-03-08')],
+      },
     ],
     [],
     now,
