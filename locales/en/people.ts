@@ -44,7 +44,7 @@ export const people = {
     allBoardsHint: 'Meetings and action items in one list',
     join: 'Join a board',
     joinHint: 'Enter the code from your invitation',
-    createHint: 'For a subsidiary, a trust or another company',
+    createHint: 'For a subsidiary or a trust',
     locked_one: 'A board is locked on this device',
     locked_other: '{{count}} boards are locked on this device',
     lockedHint:
@@ -56,7 +56,7 @@ export const people = {
     create: 'New board',
     createAction: 'Create board',
     createHint:
-      'You become its administrator. It shares no people or papers with this board.',
+      'You become its administrator. It shares no people or papers with your other boards.',
     created: 'Board created',
     name: 'Board name',
     company: 'Company',
@@ -70,6 +70,7 @@ export const people = {
     search: 'Search by name',
     count_one: '{{count}} person',
     count_other: '{{count}} people',
+    seats: 'Sits on {{names}}',
     noMatchHint: 'Check the spelling, or try part of the name.',
   },
   members: {

@@ -21,7 +21,7 @@ export const signInText = {
     needsPassword:
       'This address already has an account. Sign in with its password once, and single sign-on will be connected to it.',
     otherAddress:
-      'That sign-on is not for {{email}}. Sign on with the invited address, or choose a password.',
+      'That sign-on is for another address. Sign on as {{email}}, or use a password.',
     taken: 'That sign-on already belongs to another account.',
     connectHint: 'Connect your company’s sign-on to this account',
     connected: 'Connected',

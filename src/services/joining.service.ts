@@ -1,10 +1,12 @@
 import type { z } from 'zod';
 import * as people from '@domain/people/contracts';
-import { Refusal } from '@domain/Refusal';
-import { t } from '@domain/text';
 import type { SignOnProof } from './openId.service';
 import type { Services } from './services';
-import { signInWithPassword, signInWithProof } from './signIn.service';
+import {
+  requireProofOf,
+  signInWithPassword,
+  signInWithProof,
+} from './signIn.service';
 
 const CLAIM_TIMEOUT = 20_000;
 /** Sign-ins are ended up to the next whole second. */
@@ -48,8 +50,7 @@ export async function joinWithSignOn(
     ...input
   }: people.CodeAttempt & { fullName: string; proof: SignOnProof },
 ): Promise<void> {
-  if (proof.email !== email)
-    throw new Refusal(t('people.signOn.otherAddress', { email }));
+  requireProofOf(email, proof);
   await signInWithProof(services, proof);
   const { boardId } = await services.call(people.joinBoard, input);
   await untilBoardArrives(services, boardId);

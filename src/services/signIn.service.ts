@@ -66,12 +66,19 @@ export async function signInWithProof(
   );
 }
 
+/** Otherwise the finder of a phone could connect their own sign-on to its account. */
+export function requireProofOf(email: string | null, proof: SignOnProof): void {
+  if (proof.email !== email)
+    throw new Refusal(t('people.signOn.otherAddress', { email }));
+}
+
 /** From now on, this sign-on leads to the signed-in person's account. */
 export async function connectSignOn(
   { platform }: Services,
   proof: SignOnProof,
 ): Promise<void> {
   const user = platform.firebase.auth.currentUser as User;
+  requireProofOf(user.email, proof);
   await linkWithCredential(user, credentialOf(proof)).catch(refuse);
 }
 

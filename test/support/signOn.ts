@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
 import guest from '../../dev/signOn/guest.json';
 
+export const field = (page: Page, name: string) =>
+  page.getByRole('textbox', { name });
+
 export const providerPage = (page: Page) => page.frameLocator('iframe');
 
 /** Signs in on the test identity provider's own page. */

@@ -49,6 +49,9 @@ export function InviteScreen({
       saveLabel={t('people.invite.send', { count: list.people.length })}
     >
       <Card>
+        <RoleFields control={form.control} />
+      </Card>
+      <Card>
         <TextField
           control={form.control}
           name="people"
@@ -57,7 +60,6 @@ export function InviteScreen({
           hint={t('people.invite.listHint')}
           placeholder={t('people.invite.listExample')}
         />
-        <RoleFields control={form.control} />
       </Card>
       <PastedListPreview list={list} />
     </FormPage>

@@ -20,11 +20,14 @@ export function PeopleList({ search }: PeopleListProps): ReactElement {
   const found = mapLive(useColleagues(), all =>
     all.filter(({ fullName }) => matchesSearch(fullName, search)),
   );
-  const namesOf = (committeeIds: string[]): string =>
-    committees
+
+  function seatsOf(committeeIds: string[]): string {
+    const names = committees
       .filter(({ id }) => committeeIds.includes(id))
       .map(({ name }) => name)
       .join(', ');
+    return names && t('people.directory.seats', { names });
+  }
 
   return (
     <LiveList
@@ -38,7 +41,7 @@ export function PeopleList({ search }: PeopleListProps): ReactElement {
         <RowCard
           leading={<PersonAvatar userId={card.userId} card={card} />}
           title={card.fullName}
-          detail={[card.title, namesOf(card.committeeIds)]}
+          detail={[card.title, seatsOf(card.committeeIds)]}
           tag={<RoleTag role={card.role} />}
           onPress={() => navigate('Person', { userId: card.userId })}
         />
