@@ -21,6 +21,7 @@ type Piece = { address: string | null; text: string };
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 /** Between angle brackets a space does not end it, so that `<ann lee@…>` is not read as `lee@…`. */
 const WORD = /(?<=<)[^<>,;]+(?=>)|[^\s<>()[\],;:"“”|]+/g;
+const QUOTED_CELL = /(?<=^|[\t,;])"[^"@]*"/gm;
 const WRAPPING = /[\s<>()[\],;:"“”'‘’|•*–-]/;
 /** `example.com`, as left by an address that has lost its @. */
 const LIKE_A_DOMAIN = /^\S*\w\.[a-z]{2,}$/;
@@ -46,7 +47,10 @@ function nameColumnsOf(line: string): number[] | null {
   const cells = cellsOf(line).map(cell =>
     cell.toLowerCase().replace(/[^a-z]/g, ''),
   );
-  if (!cells.some(cell => /email(address)?$/.test(cell))) return null;
+  if (
+    !cells.some(cell => /^(work|business|contact)?email(address)?$/.test(cell))
+  )
+    return null;
   const find = (...headings: RegExp[]): number[] =>
     headings
       .map(heading => cells.findIndex(cell => heading.test(cell)))
@@ -64,14 +68,14 @@ function guessName(cells: string[]): string {
 }
 
 /** A spreadsheet's row, where one address has a cell to itself; null for any other line. */
-function readRow(line: string, nameColumns: number[]): Piece[] | null {
+function readRow(line: string, nameColumns: number[] | null): Piece[] | null {
   const [found, ...others] = addressesIn(line);
   if (others.length > 0) return null;
   const [address] = found;
   const cells = cellsOf(line).map(cell => cell.trim());
   const at = cells.findIndex(cell => unwrapped(cell) === unwrapped(address));
   if (at < 0) return null;
-  if (nameColumns.length > 0 && !nameColumns.includes(at))
+  if (nameColumns && !nameColumns.includes(at))
     return [
       { address, text: nameColumns.map(column => cells[column]).join(' ') },
     ];
@@ -107,10 +111,11 @@ function readRecipients(line: string): Piece[] {
 }
 
 function piecesOf(pasted: string): Piece[] {
-  let nameColumns: number[] = [];
+  let nameColumns: number[] | null = null;
   return pasted
     .normalize('NFC')
     .replace(INVISIBLE, '')
+    .replace(QUOTED_CELL, cell => cell.replace(/\s/g, ' '))
     .replace(/mailto:|^(to|cc|bcc|from):/gim, '')
     .split(/[\r\n\u2028]/)
     .filter(line => unwrapped(line))

@@ -37,6 +37,10 @@ test.each([
     'unseen characters',
     `Ann\u00a0Lee <\u202aAnn@Example.TEST\u202c>\n\n  Raj O’Neil <${raj.email}\u200b> `,
   ],
+  [
+    'a cell of two lines',
+    `"Ann\nLee"\t${ann.email}\n"Raj O’Neil"\t"${raj.email}"`,
+  ],
 ])('reads %s', (_source, pasted) => {
   expect(readPastedList(pasted)).toMatchObject({
     people: [ann, raj],
