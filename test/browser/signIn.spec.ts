@@ -4,6 +4,7 @@ import {
   button,
   expect,
   goOffline,
+  goOnline,
   openTab,
   shown,
   signIn,
