@@ -20,9 +20,7 @@ module.exports = {
     {
       ...project('phone', ['phone'], `${ES_MODULES}|${PHONE_MODULES}`),
       preset: '@react-native/jest-preset',
-      resolver: 'react-native-reanimated/jest/resolver',
-      // Metro's conditions, so that Firebase's own React Native build is the one tested.
-      testEnvironmentOptions: { customExportConditions: ['react-native'] },
+      resolver: '<rootDir>/test/phone/support/resolver.js',
       transform: { '\\.mjs$': 'babel-jest' },
       setupFiles: [
         'react-native-gesture-handler/jestSetup',

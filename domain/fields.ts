@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import { t } from './text';
-import { isDay, isTimeZone, isWallTime } from './time';
+import {
+  isDay,
+  isTimeZone,
+  isWallTime,
+  placeOf,
+  toInstant,
+  type Instant,
+  type WallTime,
+} from './time';
 
 export const TEXT_LIMITS = { name: 120, title: 200, paragraph: 5000 } as const;
 
@@ -68,4 +76,21 @@ export function wholeNumber(
       error,
     )
     .pipe(z.int(error).min(min, error).max(max, error));
+}
+
+/** For a schema's transform: the moment that a field's wall time means, or an error under that field. */
+export function instantOf(
+  wall: WallTime,
+  zone: string,
+  field: string,
+  context: z.RefinementCtx,
+): Instant {
+  const instant = toInstant(wall, zone);
+  if (instant !== null) return instant;
+  context.addIssue({
+    code: 'custom',
+    path: [field],
+    message: t('validation.skippedTime', { zone: placeOf(zone) }),
+  });
+  return z.NEVER;
 }
