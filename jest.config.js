@@ -1,5 +1,6 @@
-// Packages that ship only ES modules, which Babel must convert.
-const ES_MODULES = 'fast-check|pure-rand|@noble';
+// Packages that ship only ES modules, which Jest must convert.
+const ES_MODULES =
+  '@noble|fontkit|restructure|brotli|dfa|unicode-properties|unicode-trie|linebreak';
 const PHONE_MODULES =
   '[^/]*react-native[^/]*|@react-navigation|@shopify|@sentry|@?firebase|@reduxjs|immer|react-redux|standard-navigation';
 
@@ -12,11 +13,16 @@ const project = (displayName, folders, converted) => ({
   modulePathIgnorePatterns: ['<rootDir>/.local/'],
 });
 
+const transform = {
+  '/node_modules/.+\\.m?js$': '<rootDir>/test/support/packageTransformer.js',
+  '\\.tsx?$': 'babel-jest',
+};
+
 module.exports = {
   testTimeout: 90_000,
   projects: [
-    project('unit', ['unit'], ES_MODULES),
-    project('server', ['rules', 'server'], ES_MODULES),
+    { ...project('unit', ['unit'], ES_MODULES), transform },
+    { ...project('server', ['rules', 'server'], ES_MODULES), transform },
     {
       ...project('phone', ['phone'], `${ES_MODULES}|${PHONE_MODULES}`),
       preset: '@react-native/jest-preset',

@@ -3,6 +3,7 @@ import {
   mkdirSync,
   readdirSync,
   readFileSync,
+  renameSync,
   watch,
   writeFileSync,
 } from 'node:fs';
@@ -17,9 +18,10 @@ function composeRules(): void {
     .filter(name => name.endsWith('.rules'))
     .map(name => readFileSync(`rules/${name}`, 'utf8'));
   writeFileSync(
-    'firestore.rules',
+    '.local/rules.tmp',
     `rules_version = '2';\n\nservice cloud.firestore {\n  match /databases/{database}/documents {\n${parts.join('\n')}  }\n}\n`,
   );
+  renameSync('.local/rules.tmp', 'firestore.rules');
 }
 
 /** The CLI takes ports only from a config file, which must sit in the project's root. */

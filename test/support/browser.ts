@@ -63,6 +63,8 @@ export const shown = (page: Page, text: string | RegExp) =>
 
 /** Cuts every server off. The app itself still loads, as an installed one does, so `page.reload()` is a restart. */
 export async function goOffline(page: Page) {
+  // Chromium no longer counts a page served this way as local, and would keep it from the local stack.
+  await page.context().grantPermissions(['local-network-access']);
   await page.context().route(`${appUrl}/**`, async route => {
     const response = await fetch(route.request().url(), {
       headers: route.request().headers(),
