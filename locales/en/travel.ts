@@ -2,7 +2,7 @@ export const travel = {
   mine: 'My travel',
   section: 'Travel',
   add: 'Add travel details',
-  private: 'Only you and this board’s administrators see them.',
+  private: 'Only you and this board’s administrators see your travel.',
   needNone: 'I need no travel',
   notNeeded: 'No travel needed',
   notNeededHint: 'Tap to add travel details after all.',

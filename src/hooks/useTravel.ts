@@ -5,7 +5,7 @@ import type { Arrangements, TravelPlan } from '@domain/travel/records';
 import { rosterOf, type RosterEntry } from '@domain/travel/roster';
 import type { Live } from '@typings/live';
 import { allLive, mapLive } from '@utils/live';
-import { useColleagues, useNameOf } from './useDirectory';
+import { useCards, useNameOf } from './useDirectory';
 import { useList, useRecord } from './useLive';
 import { useAttendance } from './useMeetings';
 import { useNow } from './useNow';
@@ -46,7 +46,7 @@ export function useTravelRoster(meeting: Meeting): Live<RosterEntry[]> {
     collection: 'travelPlans',
     parentId: meeting.id,
   });
-  const names = useColleagues();
+  const names = useCards();
   const nameOf = useNameOf();
   const now = useNow(MINUTE);
   return useMemo(

@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import CircleDotDashed from 'lucide-react-native/icons/circle-dot-dashed';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@components/buttons/IconButton';
@@ -24,8 +24,8 @@ import { dueText, useOwnerName } from './itemText';
 
 const LOOKS: Record<ActionItemStatus | 'overdue', { icon: Glyph; tone: Tone }> =
   {
-    open: { icon: CircleDashed, tone: 'navy' },
-    in_progress: { icon: CircleDotDashed, tone: 'gold' },
+    open: { icon: ListChecks, tone: 'navy' },
+    in_progress: { icon: Hourglass, tone: 'gold' },
     done: { icon: CircleCheck, tone: 'green' },
     cancelled: { icon: CircleSlash, tone: 'grey' },
     overdue: { icon: CircleAlert, tone: 'red' },

@@ -1,5 +1,4 @@
 import BedDouble from 'lucide-react-native/icons/bed-double';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -12,6 +11,7 @@ import { Row } from '@components/common/Row';
 import { Text } from '@components/common/Text';
 import type { TravelPlan } from '@domain/travel/records';
 import type { RosterEntry } from '@domain/travel/roster';
+import { useCards } from '@hooks/useDirectory';
 import { PersonAvatar } from '@screens/account/PersonAvatar';
 import { themedStyles } from '@theme/ThemeProvider';
 import { GapTags } from './GapTags';
@@ -27,7 +27,7 @@ function PlanTray({
   const styles = useStyles();
   const { transport, arrival, departure, hotel } = planLines(plan, zone);
   const lines: [Glyph, string | null][] = [
-    [plan.notNeeded ? CircleCheck : MODE_ICONS[plan.mode], transport],
+    [MODE_ICONS[plan.mode], transport],
     [LogIn, arrival],
     [LogOut, departure],
     [BedDouble, hotel],
@@ -56,6 +56,7 @@ export function RosterCard({
   zone,
 }: RosterCardProps): ReactElement {
   const { t } = useTranslation();
+  const card = useCards().data?.find(({ userId }) => userId === id);
   const awaited = !plan && gaps.length === 0 && rsvp !== 'no';
   return (
     <Card
@@ -64,15 +65,16 @@ export function RosterCard({
       testID={`traveller-${id}`}
     >
       <Row
-        leading={<PersonAvatar userId={id} />}
+        leading={<PersonAvatar userId={id} card={card} />}
         title={name}
         detail={[
           t(`travel.rsvp.${rsvp}`),
           awaited && t('travel.roster.noPlan'),
+          plan?.notNeeded && t('travel.notNeeded'),
         ]}
         tag={<GapTags gaps={gaps} />}
       />
-      {plan && <PlanTray plan={plan} zone={zone} />}
+      {plan && !plan.notNeeded && <PlanTray plan={plan} zone={zone} />}
     </Card>
   );
 }
