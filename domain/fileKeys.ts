@@ -6,4 +6,5 @@ export const photoKeyOfCard = (cardId: string): string => PHOTO_PREFIX + cardId;
 export const cardOfPhotoKey = (key: string): string | null =>
   key.startsWith(PHOTO_PREFIX) ? key.slice(PHOTO_PREFIX.length) : null;
 
-export const MAX_FILE_BYTES = 100 * 1024 * 1024;
+export const MAX_FILE_MEGABYTES = 100;
+export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;

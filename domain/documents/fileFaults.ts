@@ -1,4 +1,4 @@
-import { MAX_FILE_BYTES } from '../fileKeys';
+import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '../fileKeys';
 import { t } from '../text';
 import { MAX_PAGES } from './limits';
 
@@ -23,6 +23,6 @@ export function sizeFault(sizeBytes: number): FileFault | null {
 export function describeFault(fault: FileFault): string {
   return t(`documents.faults.${fault}`, {
     pages: MAX_PAGES,
-    megabytes: MAX_FILE_BYTES / 1024 / 1024,
+    megabytes: MAX_FILE_MEGABYTES,
   });
 }

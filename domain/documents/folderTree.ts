@@ -16,9 +16,22 @@ export function foldersIn(
 }
 
 /** From the top level down to the folder itself. */
-export function pathTo(folders: Folder[], folderId: string | null): Folder[] {
+function pathTo(folders: Folder[], folderId: string | null): Folder[] {
   const folder = folders.find(({ id }) => id === folderId);
   return folder ? [...pathTo(folders, folder.parentId), folder] : [];
+}
+
+/** Such as "Committees / Audit". */
+export function pathText(folders: Folder[], folderId: string | null): string {
+  return pathTo(folders, folderId).map(({ name }) => name).join(' / ');
+}
+
+/** Every folder that can be reached from the top level, each before those that it holds. */
+export function folderPaths(folders: Folder[], parentId: string | null = null): { id: string; path: string }[] {
+  return foldersIn(folders, parentId).flatMap(({ id }) => [
+    { id, path: pathText(folders, id) },
+    ...folderPaths(folders, id),
+  ]);
 }
 
 function levelsFrom(folders: Folder[], folderId: string): number {

@@ -1,4 +1,5 @@
 export type DocumentsRoutes = {
+  Folder: { folderId: string };
   Paper: { documentId: string };
   Upload: { meetingId?: string; folderId?: string; documentId?: string };
 };
