@@ -23,11 +23,16 @@ function pathTo(folders: Folder[], folderId: string | null): Folder[] {
 
 /** Such as "Committees / Audit". */
 export function pathText(folders: Folder[], folderId: string | null): string {
-  return pathTo(folders, folderId).map(({ name }) => name).join(' / ');
+  return pathTo(folders, folderId)
+    .map(({ name }) => name)
+    .join(' / ');
 }
 
 /** Every folder that can be reached from the top level, each before those that it holds. */
-export function folderPaths(folders: Folder[], parentId: string | null = null): { id: string; path: string }[] {
+export function folderPaths(
+  folders: Folder[],
+  parentId: string | null = null,
+): { id: string; path: string }[] {
   return foldersIn(folders, parentId).flatMap(({ id }) => [
     { id, path: pathText(folders, id) },
     ...folderPaths(folders, id),

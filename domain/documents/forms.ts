@@ -14,7 +14,10 @@ const accessChoice = z
   });
 export type AccessChoice = z.input<typeof accessChoice>;
 
-export function choiceOf({ accessCommitteeIds, visibleToLeaders }: PaperAccess): AccessChoice {
+export function choiceOf({
+  accessCommitteeIds,
+  visibleToLeaders,
+}: PaperAccess): AccessChoice {
   const restricted = accessCommitteeIds.length > 0;
   return { restricted, accessCommitteeIds, visibleToLeaders };
 }
@@ -61,7 +64,10 @@ export function placementFor(
   const keeps = (part: keyof Placement): boolean => !chosen.includes(part);
   return {
     folderId: earlier && keeps('folderId') ? earlier.folderId : form.folderId,
-    meetingId: earlier && keeps('meetingId') ? (earlier.meetingId ?? '') : form.meetingId,
+    meetingId:
+      earlier && keeps('meetingId')
+        ? (earlier.meetingId ?? '')
+        : form.meetingId,
     access: earlier && keeps('access') ? choiceOf(earlier) : form.access,
   };
 }

@@ -1,11 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createReadStream, createWriteStream } from 'node:fs';
-import { link, mkdir, readdir, rm, stat } from 'node:fs/promises';
+import { createReadStream, createWriteStream, existsSync } from 'node:fs';
+import { link, mkdir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { recordId } from '@domain/fields';
 import { FileStoreError } from '@domain/FileStoreError';
-import { DAY } from '@domain/time';
+
+const FORMAT = '1';
 
 async function checksum(path: string): Promise<string> {
   const hash = createHash('sha256');
@@ -29,20 +30,28 @@ async function* capped(
 export class Shelf {
   private readonly files: string;
   private readonly incoming: string;
+  private readonly formatFile: string;
 
   constructor(directory: string) {
     this.files = resolve(directory, 'files');
     this.incoming = resolve(directory, 'incoming');
+    this.formatFile = resolve(directory, 'format');
   }
 
   async open(): Promise<void> {
     await mkdir(this.files, { recursive: true, mode: 0o700 });
     await mkdir(this.incoming, { recursive: true, mode: 0o700 });
-    // What a killed host left behind; newer parts may be another host's uploads.
+    if (!existsSync(this.formatFile)) await writeFile(this.formatFile, FORMAT);
+    const format = (await readFile(this.formatFile, 'utf8')).trim();
+    if (format !== FORMAT)
+      throw new Error(`The directory is in format ${format}, and this file host reads format ${FORMAT}.`);
+  }
+
+  /** Removes what a killed host left behind. Newer parts may be another host's uploads. */
+  async dropPartsBefore(instant: number): Promise<void> {
     for (const name of await readdir(this.incoming)) {
       const part = join(this.incoming, name);
-      if ((await stat(part)).mtimeMs < Date.now() - DAY)
-        await rm(part, { force: true });
+      if ((await stat(part)).mtimeMs < instant) await rm(part, { force: true });
     }
   }
 

@@ -11,6 +11,9 @@ import { permissionsOf, type Permissions } from './permissions';
 import type { HostSettings } from './settings';
 import { Shelf } from './Shelf';
 
+/** A large book on a hotel's connection outlasts Node's five minutes. */
+const LONGEST_UPLOAD = 2 * HOUR;
+
 const HEADERS = {
   // Callers prove themselves with a header and never a cookie, so any origin is safe.
   'Access-Control-Allow-Origin': '*',
@@ -34,6 +37,15 @@ const reportFailure: ErrorRequestHandler = (
     .json({ message: FileStoreError.fromStatus(status).message });
 };
 
+/** An upload that was cancelled on its way would leave a stray file. A token that only expired is no reason to refuse. */
+async function* bodyIfStillWanted(request: Request, askLeave: () => Promise<unknown>): AsyncGenerator<Buffer> {
+  // The request must outlive a failed write, or the refusal could not be sent.
+  yield* request.iterator({ destroyOnReturn: false });
+  await askLeave().catch(error => {
+    if (error instanceof FileStoreError && error.reason === 'refused') throw error;
+  });
+}
+
 function routes(shelf: Shelf, settings: HostSettings): Express {
   const allowed = (request: Request): Permissions =>
     permissionsOf(request.headers.authorization, settings);
@@ -56,16 +68,13 @@ function routes(shelf: Shelf, settings: HostSettings): Express {
     });
   });
   app.put('/files/:key', async (request, response) => {
-    const maxBytes = await allowed(request).upload(request.params.key);
+    const { key } = request.params;
+    const askLeave = (): Promise<number> => allowed(request).upload(key);
+    const maxBytes = await askLeave();
     if (Number(request.headers['content-length']) > maxBytes)
       throw new FileStoreError('tooLarge');
-    // The request must outlive a failed write, or the refusal could not be sent.
     await shelf
-      .put(
-        request.params.key,
-        request.iterator({ destroyOnReturn: false }),
-        maxBytes,
-      )
+      .put(key, bodyIfStillWanted(request, askLeave), maxBytes)
       .finally(() => request.resume());
     response.sendStatus(204);
   });
@@ -80,9 +89,11 @@ function routes(shelf: Shelf, settings: HostSettings): Express {
 export async function startFileHost(settings: HostSettings): Promise<Server> {
   const shelf = new Shelf(settings.FILE_HOST_DIRECTORY);
   await shelf.open();
-  // A large book on a hotel's connection outlasts Node's five minutes.
+  const tidy = (): Promise<void> => shelf.dropPartsBefore(Date.now() - LONGEST_UPLOAD).catch(console.error);
+  await tidy();
+  setInterval(tidy, HOUR).unref();
   const server = createServer(
-    { requestTimeout: 2 * HOUR },
+    { requestTimeout: LONGEST_UPLOAD },
     routes(shelf, settings),
   );
   await once(

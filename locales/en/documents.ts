@@ -19,7 +19,13 @@ export const documents = {
     hint: 'Papers appear here as soon as they are published.',
     adminHint: 'Upload a PDF to share it with the board.',
   },
-  status: { new: 'New', withdrawn: 'Withdrawn', held: 'Not yet shared', recused: 'Recused', current: 'Current' },
+  status: {
+    new: 'New',
+    withdrawn: 'Withdrawn',
+    held: 'Not yet shared',
+    recused: 'Recused',
+    current: 'Current',
+  },
   notes: {
     recused: 'You are recused, so you cannot open this paper.',
     withdrawn: 'This document is withdrawn. Only administrators can see it.',
@@ -46,10 +52,12 @@ export const documents = {
     label: 'Withdraw',
     paper: 'Withdraw document',
     question: 'Withdraw this document?',
-    message: 'Only administrators will see it, and it leaves members’ devices when they next connect. You can restore it later.',
+    message:
+      'Only administrators will see it, and it leaves members’ devices when they next connect. You can restore it later.',
     version: 'Withdraw version {{version}}',
     versionQuestion: 'Withdraw version {{version}}?',
-    versionMessage: 'Only administrators will see it. Members get the newest version that is left; if none is, the whole document is withdrawn.',
+    versionMessage:
+      'Only administrators will see it. Members get the newest version that is left; if none is, the whole document is withdrawn.',
   },
   restore: {
     label: 'Restore',
@@ -58,7 +66,8 @@ export const documents = {
     message: 'Everyone who has access will be able to read it again.',
     version: 'Restore version {{version}}',
     versionQuestion: 'Restore version {{version}}?',
-    versionMessage: 'Everyone who can now read the document will be able to read this version.',
+    versionMessage:
+      'Everyone who can now read the document will be able to read this version.',
   },
   access: {
     title: 'Access',
@@ -74,12 +83,14 @@ export const documents = {
     adminsToo: 'Administrators can always read it.',
     noCommittees: 'This board has no committees yet. Create one under More.',
     leaders: 'Visible to leaders',
-    leadersHint: 'Otherwise a leader sees it only for an item that they present.',
+    leadersHint:
+      'Otherwise a leader sees it only for an item that they present.',
   },
   meeting: {
     label: 'Meeting',
     none: 'No meeting',
-    draftHint: 'This meeting is a draft. A new document stays hidden until it is published; one that members already have, and its new versions, do not.',
+    draftHint:
+      'This meeting is a draft. A new document stays hidden until it is published; one that members already have, and its new versions, do not.',
   },
   upload: {
     title: 'Upload',
@@ -91,8 +102,10 @@ export const documents = {
     sameTitle: 'Another of these files has the same title.',
     becomes: 'This becomes version {{version}}',
     minutesTitle: 'This title belongs to approved minutes. Choose another.',
-    leavesMeeting: 'The document leaves its present meeting. Change the title to keep the two apart.',
-    versionsKeep: 'A new version keeps its document’s folder, meeting and access, unless you change them below.',
+    leavesMeeting:
+      'The document leaves its present meeting. Change the title to keep the two apart.',
+    versionsKeep:
+      'A new version keeps its document’s folder, meeting and access, unless you change them below.',
     where: 'Where it goes',
     publish: 'Publish',
     sending: 'Sending, {{percent}}%',

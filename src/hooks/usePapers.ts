@@ -7,13 +7,23 @@ import type { Live } from '@typings/live';
 import type { ListSource } from '@typings/source';
 import { allLive, mapLive } from '@utils/live';
 import { useAgenda } from './useAgenda';
-import { useList, useLists, usePages, useRecord, useRecords, type Paged } from './useLive';
+import {
+  useList,
+  useLists,
+  usePages,
+  useRecord,
+  useRecords,
+  type Paged,
+} from './useLive';
 import { useMeeting } from './useMeetings';
 import { useMembership } from './useSession';
 
 const PAST_MEETINGS = 16;
 
-const papersWhere = (boardId: string, ...filters: Filter<keyof Paper>[]): ListSource<'documents'> => ({
+const papersWhere = (
+  boardId: string,
+  ...filters: Filter<keyof Paper>[]
+): ListSource<'documents'> => ({
   boardId,
   collection: 'documents',
   where: [['boardId', '==', boardId], ...filters],
@@ -40,10 +50,16 @@ export function useFolderPapers(folderId: string): Paged<Paper> {
 }
 
 /** On the whole board, or in one folder. */
-export function useNewestPapers(limit: number, folderId?: string): Live<Paper[]> {
+export function useNewestPapers(
+  limit: number,
+  folderId?: string,
+): Live<Paper[]> {
   const { boardId } = useMembership();
   return useList({
-    ...papersWhere(boardId, folderId ? ['folderId', '==', folderId] : ['withdrawn', '==', false]),
+    ...papersWhere(
+      boardId,
+      folderId ? ['folderId', '==', folderId] : ['withdrawn', '==', false],
+    ),
     orderBy: ['publishedAt', 'desc'],
     limit,
   });
@@ -53,16 +69,31 @@ export function useNewestPapers(limit: number, folderId?: string): Live<Paper[]>
 export function useLinkableMeetings(chosenId: string | null): Meeting[] {
   const { boardId } = useMembership();
   const chosen = useMeeting(chosenId).data;
-  const withStatus = (...statuses: MeetingStatus[]): ListSource<'meetings'> => ({
+  const withStatus = (
+    ...statuses: MeetingStatus[]
+  ): ListSource<'meetings'> => ({
     boardId,
     collection: 'meetings',
-    where: [['boardId', '==', boardId], ['status', 'in', statuses]],
+    where: [
+      ['boardId', '==', boardId],
+      ['status', 'in', statuses],
+    ],
   });
-  const listed = useLists<'meetings'>([
-    { ...withStatus('draft', 'scheduled', 'in_progress'), orderBy: ['startAt', 'asc'] },
-    { ...withStatus('completed'), orderBy: ['startAt', 'desc'], limit: PAST_MEETINGS },
-  ]).data?.flat() ?? [];
-  return !chosen || listed.some(({ id }) => id === chosenId) ? listed : [...listed, chosen];
+  const listed =
+    useLists<'meetings'>([
+      {
+        ...withStatus('draft', 'scheduled', 'in_progress'),
+        orderBy: ['startAt', 'asc'],
+      },
+      {
+        ...withStatus('completed'),
+        orderBy: ['startAt', 'desc'],
+        limit: PAST_MEETINGS,
+      },
+    ]).data?.flat() ?? [];
+  return !chosen || listed.some(({ id }) => id === chosenId)
+    ? listed
+    : [...listed, chosen];
 }
 
 export function usePaper(id: string | null): Live<Paper | null> {
@@ -89,7 +120,10 @@ export function useMeetingPapers(meetingId: string): Live<Paper[]> {
   const linked = usePapersById([
     ...new Set(agenda.data?.flatMap(item => item.documentIds)),
   ]);
-  const attached = useList({ ...papersWhere(boardId, ['meetingId', '==', meetingId]), orderBy: ['sortKey', 'asc'] });
+  const attached = useList({
+    ...papersWhere(boardId, ['meetingId', '==', meetingId]),
+    orderBy: ['sortKey', 'asc'],
+  });
   return useMemo(
     () =>
       mapLive(allLive({ agenda, linked, attached }), parts =>

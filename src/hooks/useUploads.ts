@@ -42,7 +42,9 @@ export interface Uploads {
 type Queue = Map<string, QueuedFile & { upload: FileUpload }>;
 
 const cancelAll = (queue: Queue): void =>
-  queue.forEach(({ upload, state }) => state.phase !== 'published' && upload.cancel());
+  queue.forEach(
+    ({ upload, state }) => state.phase !== 'published' && upload.cancel(),
+  );
 
 /** The files of one form. Those still unpublished when it closes are cancelled. */
 export function useUploads(): Uploads {
@@ -65,7 +67,9 @@ export function useUploads(): Uploads {
       queue.set(key, {
         file,
         upload: createFileUpload(services, boardId, file),
-        state: fault ? { phase: 'failed', message: describeFault(fault) } : { phase: 'waiting' },
+        state: fault
+          ? { phase: 'failed', message: describeFault(fault) }
+          : { phase: 'waiting' },
       });
       return key;
     },
@@ -78,9 +82,13 @@ export function useUploads(): Uploads {
       const sentWith = [...queue.values()].flatMap(({ state }) =>
         state.phase === 'published' ? [state.documentId] : [],
       );
-      const onProgress = (fraction: number): void => setState(key, { phase: 'sending', fraction });
+      const onProgress = (fraction: number): void =>
+        setState(key, { phase: 'sending', fraction });
       onProgress(0);
-      const published = await queued.upload.publish({ ...details, sentWith }, onProgress);
+      const published = await queued.upload.publish(
+        { ...details, sentWith },
+        onProgress,
+      );
       setState(key, { phase: 'published', ...published });
     },
     fail(key, error) {
@@ -107,18 +115,29 @@ export function useNamesakes(titles: string[]): Namesakes {
   const services = useServices();
   const { boardId } = useMembership();
   const [found, setFound] = useState(new Map<string, Paper | null>());
-  const unknown = titles.map(titleKey).filter(key => key && !found.has(key)).join('\n');
+  const unknown = titles
+    .map(titleKey)
+    .filter(key => key && !found.has(key))
+    .join('\n');
 
   useEffect(() => {
     if (!unknown) return;
     async function lookUpAll(): Promise<void> {
       const papers = await Promise.all(
-        unknown.split('\n').map(async key => [key, await fetchPaperTitled(services, boardId, key)] as const),
+        unknown
+          .split('\n')
+          .map(
+            async key =>
+              [key, await fetchPaperTitled(services, boardId, key)] as const,
+          ),
       );
       setFound(before => new Map([...before, ...papers]));
     }
     // A failure costs only the hint: each title is looked up again as its file is sent.
-    const timer = setTimeout(() => lookUpAll().catch(() => undefined), TYPING_PAUSE);
+    const timer = setTimeout(
+      () => lookUpAll().catch(() => undefined),
+      TYPING_PAUSE,
+    );
     return () => clearTimeout(timer);
   }, [services, boardId, unknown]);
 

@@ -11,12 +11,18 @@ import { Refusal } from '@domain/Refusal';
 import type { LocalFile } from '@typings/files';
 import type { Services } from './services';
 
-export type UploadDetails = Omit<z.input<typeof publishUpload.input>, 'uploadId'>;
+export type UploadDetails = Omit<
+  z.input<typeof publishUpload.input>,
+  'uploadId'
+>;
 export type Published = { documentId: string; version: number };
 
 export interface FileUpload {
   /** Safe to call again after any failure: it carries on, and never publishes twice. */
-  publish(details: UploadDetails, onProgress: (fraction: number) => void): Promise<Published>;
+  publish(
+    details: UploadDetails,
+    onProgress: (fraction: number) => void,
+  ): Promise<Published>;
   /** A `publish` that is under way rejects, unless the server had already finished. */
   cancel(): void;
 }
@@ -40,7 +46,9 @@ export async function fetchPaperTitled(
 /** After these, the server no longer has the upload, or will not take its file. */
 const endsUpload = (error: unknown): boolean =>
   error instanceof Refusal &&
-  (error.field === 'uploadId' || error.code === 'not-found' || error.code === 'permission-denied');
+  (error.field === 'uploadId' ||
+    error.code === 'not-found' ||
+    error.code === 'permission-denied');
 
 export function createFileUpload(
   { call, records, platform }: Services,
@@ -54,7 +62,8 @@ export function createFileUpload(
 
   function abandon(): void {
     // If this fails, the server's sweep removes the upload.
-    if (pending) call(cancelUpload, { uploadId: pending.uploadId }).catch(() => undefined);
+    if (pending)
+      call(cancelUpload, { uploadId: pending.uploadId }).catch(() => undefined);
     pending = null;
   }
 
@@ -63,10 +72,23 @@ export function createFileUpload(
     onProgress: (fraction: number) => void,
     signal: AbortSignal,
   ): Promise<Published> {
-    const version = offeredId && (await records.fetchOne({ boardId, collection: 'versions', id: offeredId }));
+    const version =
+      offeredId &&
+      (await records.fetchOne({
+        boardId,
+        collection: 'versions',
+        id: offeredId,
+      }));
     if (version) return version;
-    const upload = (pending ??= { ...(await call(startUpload, { boardId })), isSent: false });
-    if (!upload.isSent) await platform.fileStore.put(upload.uploadId, file, { onProgress, signal });
+    const upload = (pending ??= {
+      ...(await call(startUpload, { boardId })),
+      isSent: false,
+    });
+    if (!upload.isSent)
+      await platform.fileStore.put(upload.uploadId, file, {
+        onProgress,
+        signal,
+      });
     upload.isSent = true;
     if (signal.aborted) throw new FileStoreError('cancelled');
     onProgress(1);

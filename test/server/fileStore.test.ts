@@ -1,11 +1,17 @@
-import { ports } from '../support/stack';
+import { eventually, ports, whileDown } from '../support/stack';
 import { createHash } from 'node:crypto';
-import { existsSync, mkdtempSync } from 'node:fs';
+import { once } from 'node:events';
+import nodeFs, { existsSync, mkdtempSync } from 'node:fs';
 import fs from 'node:fs/promises';
+import { createServer, request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { newId } from '@domain/ids';
-import { urlAt } from '../../dev/addresses';
+import { HOST, urlAt } from '../../dev/addresses';
 import { createLocalFileStore } from '../../dev/localFileStore';
+import { createBlobFileStore } from '../../file-host/clients/blobFileStore';
+import { startFileHost } from '../../file-host/src/server';
+import { settingsSchema } from '../../file-host/src/settings';
+import { Shelf } from '../../file-host/src/Shelf';
 import { fileStore } from '../../functions/src/core/files';
 import { newBoard, transact } from '../support/world';
 
@@ -135,5 +141,83 @@ describe('the file host and people', () => {
     expect((await fetch(`${urlAt(ports.fileHost)}/files/${key}`)).status).toBe(
       401,
     );
+  });
+
+  const incoming = () => fs.readdir(`${process.env.FILE_HOST_DIRECTORY}/incoming`);
+
+  /** Sends the first half of "paper", and returns a function that sends the rest. */
+  async function halfSent(key) {
+    const before = (await incoming()).length;
+    const transfer = request(`${urlAt(ports.fileHost)}/files/${key}`, {
+      method: 'PUT',
+      headers: { Authorization: `Bearer ${await board.admin.token()}` },
+    });
+    const outcome = once(transfer, 'response').then(([response]) => response.resume().statusCode, () => 'cut off');
+    transfer.write('pa');
+    await eventually(async () => expect((await incoming()).length).toBeGreaterThan(before));
+    return () => transfer.end('per') && outcome;
+  }
+
+  test('keeps no half of a file when it stops during an upload, and takes it again', async () => {
+    const key = await pendingUpload();
+    expect(await whileDown('fileHost', await halfSent(key))).toBe('cut off');
+    expect(await fileStore().list(key)).toEqual([]);
+    await board.admin.files.put(key, new Blob(['paper']));
+    expect(await (await fileStore().get(key)).text()).toBe('paper');
+  });
+
+  test('drops a file whose upload was cancelled while it was on its way', async () => {
+    const key = await pendingUpload();
+    const finish = await halfSent(key);
+    await transact(work => work.delete('uploads', key));
+    expect(await finish()).toBe(403);
+    expect(await fileStore().list(key)).toEqual([]);
+  });
+});
+
+describe('a file host of its own', () => {
+  const directory = `${scratch}/host`;
+  const secret = process.env.FILE_HOST_SECRET;
+  const addressOf = server => urlAt(server.address().port);
+  const clientWith = token => createBlobFileStore({ url: addressOf(host), credential: async () => token });
+  let host;
+  let isExpired = false;
+  // Stands in for Firestore, since the emulator's tokens last an hour: this one expires after its first use.
+  const firestore = createServer((_request, response) => {
+    response.statusCode = isExpired ? 401 : 200;
+    response.end(JSON.stringify({ fields: { maxBytes: { integerValue: '10' } } }));
+    isExpired = true;
+  });
+
+  beforeAll(async () => {
+    await once(firestore.listen(0, HOST), 'listening');
+    host = await startFileHost(
+      settingsSchema.parse({ ...process.env, FILE_HOST_DIRECTORY: directory, FILE_HOST_PORT: 0, FIRESTORE_URL: addressOf(firestore) }),
+    );
+  });
+  afterAll(() => [host, firestore].forEach(server => server.close()));
+  afterEach(() => jest.restoreAllMocks());
+
+  test('finishes an upload during which the token expired, and serves a range of it', async () => {
+    await clientWith('eyJ0.e30.').put('slow', new Blob(['paper']));
+    const part = await fetch(`${addressOf(host)}/files/slow`, { headers: { Authorization: `Bearer ${secret}`, Range: 'bytes=1-3' } });
+    expect([part.status, await part.text()]).toEqual([206, 'ape']);
+  });
+
+  test('says "storage unavailable" on a full disk, keeps nothing, and works once there is room', async () => {
+    const noSpace = (...args) => args.at(-1)(Object.assign(new Error('No space left'), { code: 'ENOSPC' }));
+    jest.spyOn(console, 'error').mockImplementation();
+    jest.spyOn(nodeFs, 'write').mockImplementationOnce(noSpace);
+    const files = clientWith(secret);
+    await expect(files.put('book', new Blob(['paper']))).rejects.toThrow('storage unavailable');
+    expect([await files.list('book'), await fs.readdir(`${directory}/incoming`)]).toEqual([[], []]);
+    await files.put('book', new Blob(['paper']));
+    expect(await files.list('book')).toEqual(['book']);
+  });
+
+  test('marks its directory as format 1, and refuses a later format', async () => {
+    expect(await fs.readFile(`${directory}/format`, 'utf8')).toBe('1');
+    await fs.writeFile(`${directory}/format`, '2');
+    await expect(new Shelf(directory).open()).rejects.toThrow(/format 2/);
   });
 });

@@ -1,4 +1,5 @@
 import './stack';
+import type { Page } from '@playwright/test';
 import { uploadPaper, type PaperDetails } from '../../dev/fixtures/documents';
 import { plainPdf } from '../../dev/fixtures/pdf';
 import type { TestBoard } from './world';
@@ -13,4 +14,15 @@ export async function publishPaper(
 ) {
   const pdf = Array.isArray(pages) ? await plainPdf(pages) : pages;
   return uploadPaper(admin.identity, boardId, pdf, details);
+}
+
+/** On the Upload screen, picks files by name and content. */
+export async function chooseFiles(page: Page, files: Record<string, Buffer>) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByRole('button', { name: /Choose files|Add more files/ }).click(),
+  ]);
+  await chooser.setFiles(
+    Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: 'application/octet-stream' })),
+  );
 }

@@ -25,8 +25,16 @@ export function DocumentsScreen(): ReactElement {
     <TabPage
       title={t('common.tabs.Documents')}
       actions={[
-        isAdmin && { icon: FolderPlus, label: t('documents.folders.create'), onPress: () => setCreating(true) },
-        { icon: Search, label: t('common.search'), onPress: () => navigation.navigate('Search') },
+        isAdmin && {
+          icon: FolderPlus,
+          label: t('documents.folders.create'),
+          onPress: () => setCreating(true),
+        },
+        {
+          icon: Search,
+          label: t('common.search'),
+          onPress: () => navigation.navigate('Search'),
+        },
       ]}
     >
       <PaperPanes>
@@ -37,11 +45,18 @@ export function DocumentsScreen(): ReactElement {
             title: t('documents.empty.title'),
             hint: t(`documents.empty.${isAdmin ? 'adminHint' : 'hint'}`),
           }}
-          renderItem={folder => <FolderPreview folder={folder} subfolders={foldersIn(folders.data ?? [], folder.id)} />}
+          renderItem={folder => (
+            <FolderPreview
+              folder={folder}
+              subfolders={foldersIn(folders.data ?? [], folder.id)}
+            />
+          )}
         />
         <UploadButton />
       </PaperPanes>
-      {creating && <FolderSheet folder={{}} onClose={() => setCreating(false)} />}
+      {creating && (
+        <FolderSheet folder={{}} onClose={() => setCreating(false)} />
+      )}
     </TabPage>
   );
 }

@@ -6,13 +6,20 @@ import { PickerField } from '@components/inputs/PickerField';
 import { formatInstant } from '@domain/time';
 import { useLinkableMeetings } from '@hooks/usePapers';
 
-export type MeetingFieldProps<Values extends FieldValues> = Pick<FieldProps<Values>, 'control' | 'name'>;
+export type MeetingFieldProps<Values extends FieldValues> = Pick<
+  FieldProps<Values>,
+  'control' | 'name'
+>;
 
-export function MeetingField<Values extends FieldValues>(field: MeetingFieldProps<Values>): ReactElement {
+export function MeetingField<Values extends FieldValues>(
+  field: MeetingFieldProps<Values>,
+): ReactElement {
   const { t } = useTranslation();
   const chosenId: string = useWatch(field);
   const meetings = useLinkableMeetings(chosenId || null);
-  const isDraft = meetings.some(({ id, publishedAt }) => id === chosenId && publishedAt === null);
+  const isDraft = meetings.some(
+    ({ id, publishedAt }) => id === chosenId && publishedAt === null,
+  );
   return (
     <PickerField
       {...field}

@@ -9,7 +9,9 @@ import { PaperGroup } from './PaperGroup';
 
 export type MeetingPapersSectionProps = { meeting: Meeting };
 
-export function MeetingPapersSection({ meeting }: MeetingPapersSectionProps): ReactElement {
+export function MeetingPapersSection({
+  meeting,
+}: MeetingPapersSectionProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const upload = {

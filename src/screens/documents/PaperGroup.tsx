@@ -14,10 +14,16 @@ export function PaperGroup({ papers }: PaperGroupProps): ReactElement {
   const { t } = useTranslation();
   const hint = t(`documents.empty.${useIsAdmin() ? 'adminHint' : 'hint'}`);
   return (
-    <Loaded compact live={papers} empty={{ icon: FileText, title: t('documents.empty.title'), hint }}>
+    <Loaded
+      compact
+      live={papers}
+      empty={{ icon: FileText, title: t('documents.empty.title'), hint }}
+    >
       {list => (
         <RowGroup>
-          {list.map(paper => <PaperRow key={paper.id} paper={paper} />)}
+          {list.map(paper => (
+            <PaperRow key={paper.id} paper={paper} />
+          ))}
         </RowGroup>
       )}
     </Loaded>

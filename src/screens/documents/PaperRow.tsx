@@ -27,7 +27,15 @@ export function PaperRow({ paper, onChoose }: PaperRowProps): ReactElement {
   const status = usePaperStatus(paper);
   const { id: documentId, title } = paper;
   if (status === 'recused')
-    return <Row compact icon={Lock} tone="grey" title={title} detail={t('documents.notes.recused')} />;
+    return (
+      <Row
+        compact
+        icon={Lock}
+        tone="grey"
+        title={title}
+        detail={t('documents.notes.recused')}
+      />
+    );
 
   const isRestricted = paper.accessCommitteeIds.length > 0;
   const facts = [
@@ -42,8 +50,16 @@ export function PaperRow({ paper, onChoose }: PaperRowProps): ReactElement {
       icon={isRestricted ? FileLock : FileText}
       title={title}
       detail={facts.join(' · ')}
-      tag={status && <Tag tone={TONES[status]} label={t(`documents.status.${status}`)} />}
-      onPress={() => (onChoose ? onChoose(documentId) : navigation.navigate('Viewer', { documentId }))}
+      tag={
+        status && (
+          <Tag tone={TONES[status]} label={t(`documents.status.${status}`)} />
+        )
+      }
+      onPress={() =>
+        onChoose
+          ? onChoose(documentId)
+          : navigation.navigate('Viewer', { documentId })
+      }
       control={
         !onChoose && (
           <IconButton

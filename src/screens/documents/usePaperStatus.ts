@@ -12,6 +12,7 @@ export function usePaperStatus(paper: Paper): PaperStatus | null {
   if (!canOpen(membership, paper)) return 'recused';
   if (paper.withdrawn) return 'withdrawn';
   if (paper.heldForDraft) return 'held';
-  const isUnread = mark.status === 'ready' && (mark.data?.version ?? 0) < paper.currentVersion;
+  const isUnread =
+    mark.status === 'ready' && (mark.data?.version ?? 0) < paper.currentVersion;
   return isUnread ? 'new' : null;
 }

@@ -6,9 +6,13 @@ import { SwitchField } from '@components/inputs/SwitchField';
 import type { AccessForm } from '@domain/documents/forms';
 import { useCommittees } from '@hooks/useBoard';
 
-export type AccessFieldsProps<Values extends AccessForm> = { control: Control<Values> };
+export type AccessFieldsProps<Values extends AccessForm> = {
+  control: Control<Values>;
+};
 
-export function AccessFields<Values extends AccessForm>(props: AccessFieldsProps<Values>): ReactElement {
+export function AccessFields<Values extends AccessForm>(
+  props: AccessFieldsProps<Values>,
+): ReactElement {
   const { t } = useTranslation();
   const control = props.control as unknown as Control<AccessForm>;
   const committees = useCommittees().data;
@@ -30,8 +34,13 @@ export function AccessFields<Values extends AccessForm>(props: AccessFieldsProps
           control={control}
           name="access.accessCommitteeIds"
           label={t('documents.access.which')}
-          hint={t(`documents.access.${committees?.length === 0 ? 'noCommittees' : 'adminsToo'}`)}
-          options={(committees ?? []).map(({ id, name }) => ({ value: id, label: name }))}
+          hint={t(
+            `documents.access.${committees?.length === 0 ? 'noCommittees' : 'adminsToo'}`,
+          )}
+          options={(committees ?? []).map(({ id, name }) => ({
+            value: id,
+            label: name,
+          }))}
         />
       ) : (
         <SwitchField

@@ -11,7 +11,10 @@ import { useExposureQuestion } from './useExposureQuestion';
 
 export type AccessSheetProps = { paper: Paper; onClose(): void };
 
-export function AccessSheet({ paper, onClose }: AccessSheetProps): ReactElement {
+export function AccessSheet({
+  paper,
+  onClose,
+}: AccessSheetProps): ReactElement {
   const { t } = useTranslation();
   const setAccess = useAction(setPaperAccess);
   const exposure = useExposureQuestion();
@@ -20,12 +23,20 @@ export function AccessSheet({ paper, onClose }: AccessSheetProps): ReactElement 
     defaults: { access: choiceOf(paper) },
     save: ({ access }) =>
       exposure.askingIfNeeded(paper.title, earlierVersions =>
-        setAccess({ documentId: paper.id, earlierVersions, ...accessOf(access) }),
+        setAccess({
+          documentId: paper.id,
+          earlierVersions,
+          ...accessOf(access),
+        }),
       ),
     onSaved: onClose,
   });
   return (
-    <FormSheet title={t('documents.access.title')} form={form} onClose={onClose}>
+    <FormSheet
+      title={t('documents.access.title')}
+      form={form}
+      onClose={onClose}
+    >
       <AccessFields control={form.control} />
       {exposure.question}
     </FormSheet>

@@ -15,6 +15,8 @@ export function useAccessWording(): (paper: Described) => string {
       ?.filter(({ id }) => accessCommitteeIds.includes(id))
       .map(({ name }) => name)
       .join(', ');
-    return names ? t('documents.access.only', { names }) : t('documents.access.committees');
+    return names
+      ? t('documents.access.only', { names })
+      : t('documents.access.committees');
   };
 }

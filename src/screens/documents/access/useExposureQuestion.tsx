@@ -15,7 +15,10 @@ interface Asked {
 interface ExposureQuestion {
   question: ReactNode;
   /** Sends a change, and again with the answer if the server says that it exposes earlier versions. */
-  askingIfNeeded(title: string, send: (choice: EarlierVersions) => Promise<void>): Promise<void>;
+  askingIfNeeded(
+    title: string,
+    send: (choice: EarlierVersions) => Promise<void>,
+  ): Promise<void>;
 }
 
 export function useExposureQuestion(): ExposureQuestion {
@@ -24,7 +27,8 @@ export function useExposureQuestion(): ExposureQuestion {
   return {
     askingIfNeeded: (title, send) =>
       send(undefined).catch(async error => {
-        if (!(error instanceof Refusal) || error.field !== 'earlierVersions') throw error;
+        if (!(error instanceof Refusal) || error.field !== 'earlierVersions')
+          throw error;
         const choice = await new Promise<EarlierVersions>(answer =>
           setAsked({ title, message: error.message, answer }),
         );
@@ -33,10 +37,20 @@ export function useExposureQuestion(): ExposureQuestion {
         return send(choice);
       }),
     question: asked && (
-      <Sheet title={t('documents.exposure.title')} onClose={() => asked.answer(undefined)}>
+      <Sheet
+        title={t('documents.exposure.title')}
+        onClose={() => asked.answer(undefined)}
+      >
         <Banner tone="gold" title={asked.title} text={asked.message} />
-        <Button label={t('documents.exposure.withdraw')} onPress={() => asked.answer('withdraw')} />
-        <Button variant="outlined" label={t('documents.exposure.keep')} onPress={() => asked.answer('keep')} />
+        <Button
+          label={t('documents.exposure.withdraw')}
+          onPress={() => asked.answer('withdraw')}
+        />
+        <Button
+          variant="outlined"
+          label={t('documents.exposure.keep')}
+          onPress={() => asked.answer('keep')}
+        />
       </Sheet>
     ),
   };

@@ -18,7 +18,10 @@ import { Tray } from './Tray';
 
 export type FolderContentsProps = { folder: Folder; folders: Folder[] };
 
-export function FolderContents({ folder, folders }: FolderContentsProps): ReactElement {
+export function FolderContents({
+  folder,
+  folders,
+}: FolderContentsProps): ReactElement {
   const { t } = useTranslation();
   const isAdmin = useIsAdmin();
   const { list, loadMore } = useFolderPapers(folder.id);
@@ -29,7 +32,13 @@ export function FolderContents({ folder, folders }: FolderContentsProps): ReactE
     hint: t(`documents.empty.${isAdmin ? 'adminHint' : 'hint'}`),
   };
   const card = (
-    <RowCard icon={FolderOpen} tone="gold" stripe="gold" title={folder.name} detail={pathText(folders, folder.parentId)} />
+    <RowCard
+      icon={FolderOpen}
+      tone="gold"
+      stripe="gold"
+      title={folder.name}
+      detail={pathText(folders, folder.parentId)}
+    />
   );
   return (
     <FlashList<Folder | Paper>
@@ -43,13 +52,24 @@ export function FolderContents({ folder, folders }: FolderContentsProps): ReactE
       }
       renderItem={({ item }) => (
         <Column style={styles.joined}>
-          <Tray continues>{'title' in item ? <PaperCard paper={item} /> : <FolderRow folder={item} />}</Tray>
+          <Tray continues>
+            {'title' in item ? (
+              <PaperCard paper={item} />
+            ) : (
+              <FolderRow folder={item} />
+            )}
+          </Tray>
         </Column>
       )}
       ListFooterComponent={
         <Column style={styles.joined}>
           <Tray>
-            <Loaded live={list} empty={subfolders.length === 0 ? empty : undefined}>{() => null}</Loaded>
+            <Loaded
+              live={list}
+              empty={subfolders.length === 0 ? empty : undefined}
+            >
+              {() => null}
+            </Loaded>
           </Tray>
         </Column>
       }

@@ -6,12 +6,18 @@ import { PickerField } from '@components/inputs/PickerField';
 import { folderPaths } from '@domain/documents/folderTree';
 import { useFolders } from '@hooks/usePapers';
 
-export type FolderFieldProps<Values extends FieldValues> = Pick<FieldProps<Values>, 'control' | 'name'> & {
+export type FolderFieldProps<Values extends FieldValues> = Pick<
+  FieldProps<Values>,
+  'control' | 'name'
+> & {
   /** Chooses where this folder goes, which may be the top level but not inside itself. */
   parentOf?: string;
 };
 
-export function FolderField<Values extends FieldValues>({ parentOf, ...field }: FolderFieldProps<Values>): ReactElement {
+export function FolderField<Values extends FieldValues>({
+  parentOf,
+  ...field
+}: FolderFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
   const folders = useFolders().data;
   const paths = useMemo(

@@ -15,7 +15,10 @@ const SHOWN = 4;
 export type FolderPreviewProps = { folder: Folder; subfolders: Folder[] };
 
 /** A top-level folder over its first subfolders and newest papers. */
-export function FolderPreview({ folder, subfolders }: FolderPreviewProps): ReactElement {
+export function FolderPreview({
+  folder,
+  subfolders,
+}: FolderPreviewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const newest = useNewestPapers(SHOWN + 1, folder.id);
@@ -26,7 +29,11 @@ export function FolderPreview({ folder, subfolders }: FolderPreviewProps): React
         <FolderRow key={subfolder.id} folder={subfolder} />
       ))}
       <Loaded compact live={newest}>
-        {papers => papers.slice(0, SHOWN).map(paper => <PaperCard key={paper.id} paper={paper} />)}
+        {papers =>
+          papers
+            .slice(0, SHOWN)
+            .map(paper => <PaperCard key={paper.id} paper={paper} />)
+        }
       </Loaded>
       {newest.data && most === 0 && (
         <Text variant="detail" color="secondary" align="center">

@@ -19,7 +19,10 @@ import { FolderContents } from './FolderContents';
 import { FolderSheet } from './FolderSheet';
 import { PaperPanes } from './PaperPanes';
 
-export function FolderScreen({ navigation, route }: ScreenProps<'Folder'>): ReactElement {
+export function FolderScreen({
+  navigation,
+  route,
+}: ScreenProps<'Folder'>): ReactElement {
   const { t } = useTranslation();
   const { folderId } = route.params;
   const isAdmin = useIsAdmin();
@@ -28,7 +31,10 @@ export function FolderScreen({ navigation, route }: ScreenProps<'Folder'>): Reac
   const task = useTask();
   const [menuOpen, setMenuOpen] = useState(false);
   const [edited, setEdited] = useState<Partial<Folder> | null>(null);
-  const live = mapLive(folders, all => all.find(({ id }) => id === folderId) ?? null);
+  const live = mapLive(
+    folders,
+    all => all.find(({ id }) => id === folderId) ?? null,
+  );
 
   async function deleteIt({ name }: Folder): Promise<void> {
     const ask = {
@@ -37,7 +43,8 @@ export function FolderScreen({ navigation, route }: ScreenProps<'Folder'>): Reac
       confirmLabel: t('common.delete'),
       destructive: true,
     };
-    if (await task.run(() => remove({ folderId }), { ask })) navigation.goBack();
+    if (await task.run(() => remove({ folderId }), { ask }))
+      navigation.goBack();
   }
 
   return (
@@ -46,7 +53,13 @@ export function FolderScreen({ navigation, route }: ScreenProps<'Folder'>): Reac
         <Page
           title={folder.name}
           subtitle={t('common.tabs.Documents')}
-          actions={[isAdmin && { icon: Ellipsis, label: t('common.moreActions'), onPress: () => setMenuOpen(true) }]}
+          actions={[
+            isAdmin && {
+              icon: Ellipsis,
+              label: t('common.moreActions'),
+              onPress: () => setMenuOpen(true),
+            },
+          ]}
         >
           <PaperPanes>
             <FolderContents folder={folder} folders={folders.data ?? []} />
@@ -57,13 +70,28 @@ export function FolderScreen({ navigation, route }: ScreenProps<'Folder'>): Reac
               title={folder.name}
               onClose={() => setMenuOpen(false)}
               items={[
-                { icon: FolderPlus, label: t('documents.folders.create'), onPress: () => setEdited({ parentId: folderId }) },
-                { icon: Pencil, label: t('documents.renameOrMove'), onPress: () => setEdited(folder) },
-                { icon: Trash, label: t('documents.folders.delete'), destructive: true, onPress: () => deleteIt(folder) },
+                {
+                  icon: FolderPlus,
+                  label: t('documents.folders.create'),
+                  onPress: () => setEdited({ parentId: folderId }),
+                },
+                {
+                  icon: Pencil,
+                  label: t('documents.renameOrMove'),
+                  onPress: () => setEdited(folder),
+                },
+                {
+                  icon: Trash,
+                  label: t('documents.folders.delete'),
+                  destructive: true,
+                  onPress: () => deleteIt(folder),
+                },
               ]}
             />
           )}
-          {edited && <FolderSheet folder={edited} onClose={() => setEdited(null)} />}
+          {edited && (
+            <FolderSheet folder={edited} onClose={() => setEdited(null)} />
+          )}
         </Page>
       )}
     </PageWhenLoaded>

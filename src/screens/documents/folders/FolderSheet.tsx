@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '@components/inputs/TextField';
-import { createFolder, editFolder, folderForm } from '@domain/documents/contracts';
+import {
+  createFolder,
+  editFolder,
+  folderForm,
+} from '@domain/documents/contracts';
 import type { Folder } from '@domain/documents/records';
 import { useAction } from '@hooks/useAction';
 import { useSchemaForm } from '@hooks/useSchemaForm';
@@ -15,7 +19,10 @@ export type FolderSheetProps = {
   onClose(): void;
 };
 
-export function FolderSheet({ folder: { id, name, parentId }, onClose }: FolderSheetProps): ReactElement {
+export function FolderSheet({
+  folder: { id, name, parentId },
+  onClose,
+}: FolderSheetProps): ReactElement {
   const { t } = useTranslation();
   const { boardId } = useMembership();
   const create = useAction(createFolder);
@@ -28,7 +35,11 @@ export function FolderSheet({ folder: { id, name, parentId }, onClose }: FolderS
     onSaved: onClose,
   });
   return (
-    <FormSheet title={t(id ? 'documents.renameOrMove' : 'documents.folders.create')} form={form} onClose={onClose}>
+    <FormSheet
+      title={t(id ? 'documents.renameOrMove' : 'documents.folders.create')}
+      form={form}
+      onClose={onClose}
+    >
       <TextField
         autoFocus
         control={form.control}
@@ -37,7 +48,9 @@ export function FolderSheet({ folder: { id, name, parentId }, onClose }: FolderS
         hint={t('documents.folders.nameHint')}
         onSubmitEditing={form.submit}
       />
-      {id ? <FolderField control={form.control} name="parentId" parentOf={id} /> : null}
+      {id ? (
+        <FolderField control={form.control} name="parentId" parentOf={id} />
+      ) : null}
     </FormSheet>
   );
 }

@@ -1,5 +1,11 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@components/common/Card';
 import type { Paper } from '@domain/documents/records';
@@ -8,7 +14,10 @@ import { PaperDetail } from '../paper/PaperDetail';
 import { PaperRow } from '../PaperRow';
 
 /** Null on a phone, where a paper opens on a screen of its own. */
-const ChoiceContext = createContext<{ chosenId: string | null; choose(id: string): void } | null>(null);
+const ChoiceContext = createContext<{
+  chosenId: string | null;
+  choose(id: string): void;
+} | null>(null);
 
 export type PaperPanesProps = { children: ReactNode };
 
@@ -19,8 +28,14 @@ export function PaperPanes({ children }: PaperPanesProps): ReactElement {
   return (
     <ChoiceContext value={useTwoPanes() ? { chosenId, choose } : null}>
       <TwoPanes
-        detail={chosenId && <PaperDetail key={chosenId} documentId={chosenId} />}
-        prompt={{ icon: FileText, title: t('documents.choose'), hint: t('documents.chooseHint') }}
+        detail={
+          chosenId && <PaperDetail key={chosenId} documentId={chosenId} />
+        }
+        prompt={{
+          icon: FileText,
+          title: t('documents.choose'),
+          hint: t('documents.chooseHint'),
+        }}
       >
         {children}
       </TwoPanes>

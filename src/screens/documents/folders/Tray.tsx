@@ -17,9 +17,15 @@ export type TrayProps = {
 export function Tray({ head, continues, children }: TrayProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.tray, head ? styles.top : null, !continues && styles.end]}>
+    <View
+      style={[styles.tray, head ? styles.top : null, !continues && styles.end]}
+    >
       {head}
-      {children ? <Stack gap="sm" style={styles.rows}>{children}</Stack> : null}
+      {children ? (
+        <Stack gap="sm" style={styles.rows}>
+          {children}
+        </Stack>
+      ) : null}
     </View>
   );
 }
@@ -27,6 +33,13 @@ export function Tray({ head, continues, children }: TrayProps): ReactElement {
 const useStyles = themedStyles(colors => ({
   tray: { backgroundColor: colors.navyTint },
   rows: { paddingHorizontal: space.sm, paddingTop: space.sm },
-  top: { borderTopLeftRadius: corners.hero, borderTopRightRadius: corners.hero },
-  end: { paddingBottom: space.sm, borderBottomLeftRadius: corners.hero, borderBottomRightRadius: corners.hero },
+  top: {
+    borderTopLeftRadius: corners.hero,
+    borderTopRightRadius: corners.hero,
+  },
+  end: {
+    paddingBottom: space.sm,
+    borderBottomLeftRadius: corners.hero,
+    borderBottomRightRadius: corners.hero,
+  },
 }));

@@ -36,11 +36,26 @@ export function ManageSection({ paper }: ManageSectionProps): ReactElement {
     <Section title={t('documents.paper.manage')}>
       <RowGroup>
         {!minutesAccess && (
-          <Row compact icon={Upload} title={t('documents.paper.newVersion')} onPress={() => navigate('Upload', { documentId })} />
+          <Row
+            compact
+            icon={Upload}
+            title={t('documents.paper.newVersion')}
+            onPress={() => navigate('Upload', { documentId })}
+          />
         )}
-        <Row compact icon={Pencil} title={t(minutesAccess ? 'documents.move' : 'documents.renameOrMove')} onPress={() => setSheet('details')} />
+        <Row
+          compact
+          icon={Pencil}
+          title={t(minutesAccess ? 'documents.move' : 'documents.renameOrMove')}
+          onPress={() => setSheet('details')}
+        />
         {!minutesAccess && (
-          <Row compact icon={Users} title={t('documents.access.change')} onPress={() => setSheet('access')} />
+          <Row
+            compact
+            icon={Users}
+            title={t('documents.access.change')}
+            onPress={() => setSheet('access')}
+          />
         )}
         <Row
           compact

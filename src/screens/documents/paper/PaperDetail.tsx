@@ -29,7 +29,11 @@ export function PaperDetail({ documentId }: PaperDetailProps): ReactElement {
               {membership.role === 'admin' && <ManageSection paper={paper} />}
             </>
           ) : (
-            <StateMessage icon={Lock} title={paper.title} hint={t('documents.notes.recused')} />
+            <StateMessage
+              icon={Lock}
+              title={paper.title}
+              hint={t('documents.notes.recused')}
+            />
           )
         }
       </Loaded>

@@ -33,10 +33,15 @@ export function PaperHero({ paper }: PaperHeroProps): ReactElement {
         figures={[
           { label: t('documents.paper.version'), value: paper.currentVersion },
           { label: t('documents.paper.pages'), value: paper.pageCount },
-          { label: t('documents.paper.size'), value: formatFileSize(paper.sizeBytes) },
+          {
+            label: t('documents.paper.size'),
+            value: formatFileSize(paper.sizeBytes),
+          },
         ]}
       />
-      {(status === 'withdrawn' || status === 'held') && <Banner tone="gold" text={t(`documents.notes.${status}`)} />}
+      {(status === 'withdrawn' || status === 'held') && (
+        <Banner tone="gold" text={t(`documents.notes.${status}`)} />
+      )}
     </>
   );
 }

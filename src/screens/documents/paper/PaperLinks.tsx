@@ -27,19 +27,32 @@ export function PaperLinks({ paper }: PaperLinksProps): ReactElement {
   const meeting = useMeeting(paper.meetingId).data;
   const versions = useVersions(documentId).data ?? [];
   const mark = useReadMark(documentId).data;
-  const lastRead = versions.find(({ id, version }) => id === mark?.versionId && version < paper.currentVersion);
-  const sinceLastRead = lastRead && { fromVersionId: lastRead.id, toVersionId: paper.currentVersionId };
+  const lastRead = versions.find(
+    ({ id, version }) =>
+      id === mark?.versionId && version < paper.currentVersion,
+  );
+  const sinceLastRead = lastRead && {
+    fromVersionId: lastRead.id,
+    toVersionId: paper.currentVersionId,
+  };
   return (
     <>
       <Inline wrap>
-        <Button grow icon={BookOpen} label={t('documents.paper.read')} onPress={() => navigate('Viewer', { documentId })} />
+        <Button
+          grow
+          icon={BookOpen}
+          label={t('documents.paper.read')}
+          onPress={() => navigate('Viewer', { documentId })}
+        />
         {versions.length > 1 && (
           <Button
             grow
             variant="outlined"
             icon={GitCompare}
             label={t(`documents.paper.${lastRead ? 'whatChanged' : 'compare'}`)}
-            onPress={() => navigate('Compare', { documentId, ...sinceLastRead })}
+            onPress={() =>
+              navigate('Compare', { documentId, ...sinceLastRead })
+            }
           />
         )}
       </Inline>

@@ -22,8 +22,18 @@ export function PaperSheet({ paper, onClose }: PaperSheetProps): ReactElement {
   });
   const { control } = form;
   return (
-    <FormSheet title={t(minutesAccess ? 'documents.move' : 'documents.renameOrMove')} form={form} onClose={onClose}>
-      {!minutesAccess && <TextField control={control} name="title" label={t('documents.title')} />}
+    <FormSheet
+      title={t(minutesAccess ? 'documents.move' : 'documents.renameOrMove')}
+      form={form}
+      onClose={onClose}
+    >
+      {!minutesAccess && (
+        <TextField
+          control={control}
+          name="title"
+          label={t('documents.title')}
+        />
+      )}
       <FolderField control={control} name="folderId" />
       {!minutesAccess && <MeetingField control={control} name="meetingId" />}
     </FormSheet>

@@ -40,11 +40,19 @@ export function VersionsSection({ paper }: VersionsSectionProps): ReactElement {
                   version.withdrawn ? (
                     <Tag tone="red" label={t('documents.status.withdrawn')} />
                   ) : (
-                    version.id === paper.currentVersionId && !paper.withdrawn && <Tag tone="green" label={t('documents.status.current')} />
+                    version.id === paper.currentVersionId &&
+                    !paper.withdrawn && (
+                      <Tag tone="green" label={t('documents.status.current')} />
+                    )
                   )
                 }
                 control={canManage && <WithdrawButton version={version} />}
-                onPress={() => navigate('Viewer', { documentId: paper.id, versionId: version.id })}
+                onPress={() =>
+                  navigate('Viewer', {
+                    documentId: paper.id,
+                    versionId: version.id,
+                  })
+                }
               />
             ))}
           </RowGroup>
@@ -54,7 +62,11 @@ export function VersionsSection({ paper }: VersionsSectionProps): ReactElement {
   );
 }
 
-function WithdrawButton({ version: { id, version, withdrawn } }: { version: Version }): ReactElement {
+function WithdrawButton({
+  version: { id, version, withdrawn },
+}: {
+  version: Version;
+}): ReactElement {
   const { t } = useTranslation();
   const task = useTask();
   const change = useAction(withdrawn ? restoreVersion : withdrawVersion);

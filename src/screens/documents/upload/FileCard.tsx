@@ -32,7 +32,12 @@ export type FileCardProps = {
   onRemove(): void;
 };
 
-export function FileCard({ control, entry, locked, onRemove }: FileCardProps): ReactElement {
+export function FileCard({
+  control,
+  entry,
+  locked,
+  onRemove,
+}: FileCardProps): ReactElement {
   const { t } = useTranslation();
   const describeAccess = useAccessWording();
   const { file, state, index, earlier, placement } = entry;
@@ -43,7 +48,9 @@ export function FileCard({ control, entry, locked, onRemove }: FileCardProps): R
       return t('documents.upload.publishedAs', { version: state.version });
     if (state.phase !== 'sending') return formatFileSize(file.sizeBytes);
     return state.fraction < 1
-      ? t('documents.upload.sending', { percent: Math.floor(state.fraction * 100) })
+      ? t('documents.upload.sending', {
+          percent: Math.floor(state.fraction * 100),
+        })
       : t('documents.upload.checking');
   }
 
@@ -53,30 +60,53 @@ export function FileCard({ control, entry, locked, onRemove }: FileCardProps): R
         <IconTile {...LOOKS[state.phase]} size={38} />
         <Stack grow gap="none">
           <Text variant="strong">{file.name}</Text>
-          <Text variant="detail" color="secondary">{progress()}</Text>
+          <Text variant="detail" color="secondary">
+            {progress()}
+          </Text>
         </Stack>
         {isEditable && (
-          <IconButton icon={X} label={t('documents.upload.remove', { name: file.name })} onPress={onRemove} />
+          <IconButton
+            icon={X}
+            label={t('documents.upload.remove', { name: file.name })}
+            onPress={onRemove}
+          />
         )}
       </Inline>
-      {state.phase === 'sending' && <Meter tone="green" fraction={state.fraction} label={file.name} />}
-      {state.phase === 'failed' && (
-        <Text variant="detailStrong" color="redText" role="alert">{state.message}</Text>
+      {state.phase === 'sending' && (
+        <Meter tone="green" fraction={state.fraction} label={file.name} />
       )}
-      {isEditable && <TextField control={control} name={`files.${index}.title`} label={t('documents.title')} />}
+      {state.phase === 'failed' && (
+        <Text variant="detailStrong" color="redText" role="alert">
+          {state.message}
+        </Text>
+      )}
+      {isEditable && (
+        <TextField
+          control={control}
+          name={`files.${index}.title`}
+          label={t('documents.title')}
+        />
+      )}
       {isEditable && earlier && (
         <Stack gap="none">
           <Text variant="detailStrong" color="goldText">
             {earlier.minutesAccess
               ? t('documents.upload.minutesTitle')
-              : t('documents.upload.becomes', { version: earlier.versionCount + 1 })}
+              : t('documents.upload.becomes', {
+                  version: earlier.versionCount + 1,
+                })}
           </Text>
           {!earlier.minutesAccess && (
-            <Text variant="detail" color="secondary">{describeAccess(accessOf(placement.access))}</Text>
+            <Text variant="detail" color="secondary">
+              {describeAccess(accessOf(placement.access))}
+            </Text>
           )}
-          {earlier.meetingId !== null && earlier.meetingId !== placement.meetingId && (
-            <Text variant="detail" color="secondary">{t('documents.upload.leavesMeeting')}</Text>
-          )}
+          {earlier.meetingId !== null &&
+            earlier.meetingId !== placement.meetingId && (
+              <Text variant="detail" color="secondary">
+                {t('documents.upload.leavesMeeting')}
+              </Text>
+            )}
         </Stack>
       )}
     </Card>

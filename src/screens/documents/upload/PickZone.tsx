@@ -20,7 +20,11 @@ export type PickZoneProps = {
   onPick(files: PickedFile[]): void;
 };
 
-export function PickZone({ compact, error, onPick }: PickZoneProps): ReactElement {
+export function PickZone({
+  compact,
+  error,
+  onPick,
+}: PickZoneProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { pickFiles } = usePlatform();
@@ -42,7 +46,9 @@ export function PickZone({ compact, error, onPick }: PickZoneProps): ReactElemen
             icon={FileUp}
             tone="gold"
             title={t('documents.upload.choose')}
-            hint={t('documents.upload.chooseHint', { megabytes: MAX_FILE_MEGABYTES })}
+            hint={t('documents.upload.chooseHint', {
+              megabytes: MAX_FILE_MEGABYTES,
+            })}
           />
         )}
       </Tappable>

@@ -12,7 +12,11 @@ export function UploadButton({ folderId }: UploadButtonProps): ReactNode {
   const navigation = useAppNavigation();
   return (
     useIsAdmin() && (
-      <AddButton icon={Upload} label={t('documents.upload.title')} onPress={() => navigation.navigate('Upload', { folderId })} />
+      <AddButton
+        icon={Upload}
+        label={t('documents.upload.title')}
+        onPress={() => navigation.navigate('Upload', { folderId })}
+      />
     )
   );
 }

@@ -18,23 +18,45 @@ export type UploadPageProps = { start: Placement; replaces: Paper | null };
 
 export function UploadPage({ start, replaces }: UploadPageProps): ReactElement {
   const { t } = useTranslation();
-  const { form, entries, question, add, remove, cancel } = useUploadForm(start, replaces);
+  const { form, entries, question, add, remove, cancel } = useUploadForm(
+    start,
+    replaces,
+  );
   const { control, saving } = form;
+  const isFinished = entries.length > 0 && entries.every(({ state }) => state.phase === 'published');
   const listError = form.formState.errors.files;
   return (
     <FormPage
       title={t('documents.upload.title')}
       subtitle={replaces?.title}
       form={form}
-      saveLabel={t('documents.upload.publish')}
-      secondary={saving && <Button variant="outlined" label={t('common.cancel')} onPress={cancel} />}
+      saveLabel={t(isFinished ? 'common.done' : 'documents.upload.publish')}
+      secondary={
+        saving && (
+          <Button
+            variant="outlined"
+            label={t('common.cancel')}
+            onPress={cancel}
+          />
+        )
+      }
     >
       {entries.map(entry => (
-        <FileCard key={entry.key} control={control} entry={entry} locked={saving} onRemove={() => remove(entry)} />
+        <FileCard
+          key={entry.key}
+          control={control}
+          entry={entry}
+          locked={saving}
+          onRemove={() => remove(entry)}
+        />
       ))}
       {!saving && (
         <>
-          <PickZone compact={entries.length > 0} error={(listError?.root ?? listError)?.message} onPick={add} />
+          <PickZone
+            compact={entries.length > 0}
+            error={(listError?.root ?? listError)?.message}
+            onPick={add}
+          />
           {entries.length > 1 && entries.some(({ earlier }) => earlier) && (
             <Banner text={t('documents.upload.versionsKeep')} />
           )}

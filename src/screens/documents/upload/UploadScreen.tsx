@@ -9,7 +9,9 @@ import type { ScreenProps } from '@typings/routes';
 import { allLive } from '@utils/live';
 import { UploadPage } from './UploadPage';
 
-export function UploadScreen({ route: { params } }: ScreenProps<'Upload'>): ReactElement {
+export function UploadScreen({
+  route: { params },
+}: ScreenProps<'Upload'>): ReactElement {
   const { t } = useTranslation();
   const live = allLive({
     folders: useFolders(),
@@ -24,11 +26,15 @@ export function UploadScreen({ route: { params } }: ScreenProps<'Upload'>): Reac
           meetingId: meeting?.id ?? '',
           // A committee's papers are for that committee unless someone says otherwise.
           access: choiceOf({
-            accessCommitteeIds: meeting?.committeeId ? [meeting.committeeId] : [],
+            accessCommitteeIds: meeting?.committeeId
+              ? [meeting.committeeId]
+              : [],
             visibleToLeaders: false,
           }),
         };
-        return <UploadPage start={placementFor(start, [], paper)} replaces={paper} />;
+        return (
+          <UploadPage start={placementFor(start, [], paper)} replaces={paper} />
+        );
       }}
     </PageWhenLoaded>
   );

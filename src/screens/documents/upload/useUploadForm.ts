@@ -1,4 +1,10 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useFeedback } from '@components/modals/FeedbackProvider';
 import {
@@ -35,13 +41,18 @@ interface Uploading {
   cancel(): void;
 }
 
-export function useUploadForm(start: Placement, replaces: Paper | null): Uploading {
+export function useUploadForm(
+  start: Placement,
+  replaces: Paper | null,
+): Uploading {
   const navigation = useAppNavigation();
   const { toast } = useFeedback();
   const uploads = useUploads();
   const exposure = useExposureQuestion();
   const isCancelled = useRef(false);
-  const [chosen, setChosen] = useState(start.meetingId && !replaces ? ['meetingId'] : []);
+  const [chosen, setChosen] = useState(
+    start.meetingId && !replaces ? ['meetingId'] : [],
+  );
 
   async function publishAll(values: UploadForm): Promise<number> {
     isCancelled.current = false;
@@ -53,7 +64,12 @@ export function useUploadForm(start: Placement, replaces: Paper | null): Uploadi
         const { access, ...place } = placementFor(values, chosen, earlier);
         if (isCancelled.current) break;
         await exposure.askingIfNeeded(title, earlierVersions =>
-          uploads.publish(key, { title, earlierVersions, ...place, ...accessOf(access) }),
+          uploads.publish(key, {
+            title,
+            earlierVersions,
+            ...place,
+            ...accessOf(access),
+          }),
         );
       } catch (error) {
         // With the server out of reach, the other files would only fail in turn.
@@ -61,7 +77,8 @@ export function useUploadForm(start: Placement, replaces: Paper | null): Uploadi
       }
     }
     const count = values.files.filter(isUnpublished).length;
-    if (count > 0) throw new Refusal(t('documents.upload.notPublished', { count }));
+    if (count > 0)
+      throw new Refusal(t('documents.upload.notPublished', { count }));
     return values.files.length;
   }
 
@@ -117,7 +134,8 @@ export function useUploadForm(start: Placement, replaces: Paper | null): Uploadi
       list.append(
         files.map(file => ({
           key: uploads.add(file),
-          title: replaces && isReplacement ? replaces.title : titleOfFile(file.name),
+          title:
+            replaces && isReplacement ? replaces.title : titleOfFile(file.name),
         })),
         { shouldFocus: false },
       );
