@@ -16,7 +16,7 @@ export function foldersIn(
 }
 
 /** From the top level down to the folder itself. */
-function pathTo(folders: Folder[], folderId: string | null): Folder[] {
+export function pathTo(folders: Folder[], folderId: string | null): Folder[] {
   const folder = folders.find(({ id }) => id === folderId);
   return folder ? [...pathTo(folders, folder.parentId), folder] : [];
 }

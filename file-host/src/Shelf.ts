@@ -1,6 +1,14 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream, existsSync } from 'node:fs';
-import { link, mkdir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import {
+  link,
+  mkdir,
+  readdir,
+  readFile,
+  rm,
+  stat,
+  writeFile,
+} from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { recordId } from '@domain/fields';
@@ -44,7 +52,9 @@ export class Shelf {
     if (!existsSync(this.formatFile)) await writeFile(this.formatFile, FORMAT);
     const format = (await readFile(this.formatFile, 'utf8')).trim();
     if (format !== FORMAT)
-      throw new Error(`The directory is in format ${format}, and this file host reads format ${FORMAT}.`);
+      throw new Error(
+        `The directory is in format ${format}, and this file host reads format ${FORMAT}.`,
+      );
   }
 
   /** Removes what a killed host left behind. Newer parts may be another host's uploads. */

@@ -38,11 +38,15 @@ const reportFailure: ErrorRequestHandler = (
 };
 
 /** An upload that was cancelled on its way would leave a stray file. A token that only expired is no reason to refuse. */
-async function* bodyIfStillWanted(request: Request, askLeave: () => Promise<unknown>): AsyncGenerator<Buffer> {
+async function* bodyIfStillWanted(
+  request: Request,
+  askLeave: () => Promise<unknown>,
+): AsyncGenerator<Buffer> {
   // The request must outlive a failed write, or the refusal could not be sent.
   yield* request.iterator({ destroyOnReturn: false });
   await askLeave().catch(error => {
-    if (error instanceof FileStoreError && error.reason === 'refused') throw error;
+    if (error instanceof FileStoreError && error.reason === 'refused')
+      throw error;
   });
 }
 
@@ -89,7 +93,8 @@ function routes(shelf: Shelf, settings: HostSettings): Express {
 export async function startFileHost(settings: HostSettings): Promise<Server> {
   const shelf = new Shelf(settings.FILE_HOST_DIRECTORY);
   await shelf.open();
-  const tidy = (): Promise<void> => shelf.dropPartsBefore(Date.now() - LONGEST_UPLOAD).catch(console.error);
+  const tidy = (): Promise<void> =>
+    shelf.dropPartsBefore(Date.now() - LONGEST_UPLOAD).catch(console.error);
   await tidy();
   setInterval(tidy, HOUR).unref();
   const server = createServer(

@@ -6,17 +6,24 @@ import { database, newBoard } from '../support/world';
 const ofBoard = (collection, { boardId }) =>
   database.list(collection, { where: [['boardId', '==', boardId]] });
 
-test('acceptance 5: a paper restricted to Audit is not listed for a member outside it', async ({ device }) => {
+test('acceptance 5: a paper restricted to Audit is not listed for a member outside it', async ({
+  device,
+}) => {
   const board = await newBoard();
   await publishPaper(board, { title: 'Annual plan' });
-  const findings = { title: 'Audit findings', accessCommitteeIds: [board.auditId] };
+  const findings = {
+    title: 'Audit findings',
+    accessCommitteeIds: [board.auditId],
+  };
   await publishPaper(board, findings);
   await publishPaper(board, findings);
 
   const member = await device(board.member);
   await openTab(member, 'Documents');
   await tap(member, 'Board papers');
-  await expect(button(member, /^Annual plan.*Version 1.*KB.*New/)).toBeVisible();
+  await expect(
+    button(member, /^Annual plan.*Version 1.*KB.*New/),
+  ).toBeVisible();
   await expect(member.getByText('Audit findings')).toHaveCount(0);
 
   const admin = await device(board.admin);
@@ -38,7 +45,9 @@ test('acceptance 5: a paper restricted to Audit is not listed for a member outsi
   await expect(shown(member, 'No longer available')).toBeVisible();
 });
 
-test('a new board uploads a batch, is told what is wrong with each bad file, and files the paper', async ({ device }) => {
+test('a new board uploads a batch, is told what is wrong with each bad file, and files the paper', async ({
+  device,
+}) => {
   const board = await newBoard();
   const admin = await device(board.admin);
   await openTab(admin, 'Documents');
@@ -81,19 +90,30 @@ test('a new board uploads a batch, is told what is wrong with each bad file, and
   expect(await ofBoard('versions', board)).toHaveLength(1);
 });
 
-test('a new version keeps its access, and is published once through a cancel, an outage, an old token and a lost reply', async ({ device }) => {
+test('a new version keeps its access, and is published once through a cancel, an outage, an old token and a lost reply', async ({
+  device,
+}) => {
   const board = await newBoard();
-  await publishPaper(board, { title: 'Audit findings', accessCommitteeIds: [board.auditId] });
+  await publishPaper(board, {
+    title: 'Audit findings',
+    accessCommitteeIds: [board.auditId],
+  });
   const admin = await device(board.admin);
   await openTab(admin, 'Documents');
   await tap(admin, /^Upload$/);
-  await chooseFiles(admin, { ' AUDIT findings .pdf': await plainPdf(['Revised.']) });
+  await chooseFiles(admin, {
+    ' AUDIT findings .pdf': await plainPdf(['Revised.']),
+  });
   await expect(shown(admin, 'This becomes version 2')).toBeVisible();
   await expect(admin.getByRole('checkbox', { name: 'Audit' })).toBeChecked();
 
-  const nextTransfer = answer => admin.route('**/files/*', answer, { times: 1 });
+  const nextTransfer = answer =>
+    admin.route('**/files/*', answer, { times: 1 });
   await nextTransfer(() => undefined);
-  await Promise.all([admin.waitForRequest('**/files/*'), tap(admin, 'Publish')]);
+  await Promise.all([
+    admin.waitForRequest('**/files/*'),
+    tap(admin, 'Publish'),
+  ]);
   await tap(admin, 'Cancel');
   await expect(shown(admin, 'The transfer was cancelled.')).toBeVisible();
   await expect.poll(() => ofBoard('uploads', board)).toEqual([]);
@@ -103,12 +123,18 @@ test('a new version keeps its access, and is published once through a cancel, an
   await expect(shown(admin, /The file server did not answer/)).toBeVisible();
 
   await nextTransfer(route => route.fulfill({ status: 401 }));
-  await admin.route('**/us-central1/documents', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await admin.route(
+    '**/us-central1/documents',
+    route => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
   await tap(admin, 'Publish');
   await expect(shown(admin, /^The server did not answer/)).toBeVisible();
 
   await tap(admin, 'Publish');
   await expect(button(admin, /^Audit findings.*Version 2/)).toBeVisible();
-  expect(await ofBoard('documents', board)).toMatchObject([{ versionCount: 2, accessCommitteeIds: [board.auditId] }]);
+  expect(await ofBoard('documents', board)).toMatchObject([
+    { versionCount: 2, accessCommitteeIds: [board.auditId] },
+  ]);
   expect(await ofBoard('uploads', board)).toEqual([]);
 });

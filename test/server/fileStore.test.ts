@@ -143,7 +143,8 @@ describe('the file host and people', () => {
     );
   });
 
-  const incoming = () => fs.readdir(`${process.env.FILE_HOST_DIRECTORY}/incoming`);
+  const incoming = () =>
+    fs.readdir(`${process.env.FILE_HOST_DIRECTORY}/incoming`);
 
   /** Sends the first half of "paper", and returns a function that sends the rest. */
   async function halfSent(key) {
@@ -152,9 +153,14 @@ describe('the file host and people', () => {
       method: 'PUT',
       headers: { Authorization: `Bearer ${await board.admin.token()}` },
     });
-    const outcome = once(transfer, 'response').then(([response]) => response.resume().statusCode, () => 'cut off');
+    const outcome = once(transfer, 'response').then(
+      ([response]) => response.resume().statusCode,
+      () => 'cut off',
+    );
     transfer.write('pa');
-    await eventually(async () => expect((await incoming()).length).toBeGreaterThan(before));
+    await eventually(async () =>
+      expect((await incoming()).length).toBeGreaterThan(before),
+    );
     return () => transfer.end('per') && outcome;
   }
 
@@ -179,20 +185,31 @@ describe('a file host of its own', () => {
   const directory = `${scratch}/host`;
   const secret = process.env.FILE_HOST_SECRET;
   const addressOf = server => urlAt(server.address().port);
-  const clientWith = token => createBlobFileStore({ url: addressOf(host), credential: async () => token });
+  const clientWith = token =>
+    createBlobFileStore({
+      url: addressOf(host),
+      credential: async () => token,
+    });
   let host;
   let isExpired = false;
   // Stands in for Firestore, since the emulator's tokens last an hour: this one expires after its first use.
   const firestore = createServer((_request, response) => {
     response.statusCode = isExpired ? 401 : 200;
-    response.end(JSON.stringify({ fields: { maxBytes: { integerValue: '10' } } }));
+    response.end(
+      JSON.stringify({ fields: { maxBytes: { integerValue: '10' } } }),
+    );
     isExpired = true;
   });
 
   beforeAll(async () => {
     await once(firestore.listen(0, HOST), 'listening');
     host = await startFileHost(
-      settingsSchema.parse({ ...process.env, FILE_HOST_DIRECTORY: directory, FILE_HOST_PORT: 0, FIRESTORE_URL: addressOf(firestore) }),
+      settingsSchema.parse({
+        ...process.env,
+        FILE_HOST_DIRECTORY: directory,
+        FILE_HOST_PORT: 0,
+        FIRESTORE_URL: addressOf(firestore),
+      }),
     );
   });
   afterAll(() => [host, firestore].forEach(server => server.close()));
@@ -200,17 +217,27 @@ describe('a file host of its own', () => {
 
   test('finishes an upload during which the token expired, and serves a range of it', async () => {
     await clientWith('eyJ0.e30.').put('slow', new Blob(['paper']));
-    const part = await fetch(`${addressOf(host)}/files/slow`, { headers: { Authorization: `Bearer ${secret}`, Range: 'bytes=1-3' } });
+    const part = await fetch(`${addressOf(host)}/files/slow`, {
+      headers: { Authorization: `Bearer ${secret}`, Range: 'bytes=1-3' },
+    });
     expect([part.status, await part.text()]).toEqual([206, 'ape']);
   });
 
   test('says "storage unavailable" on a full disk, keeps nothing, and works once there is room', async () => {
-    const noSpace = (...args) => args.at(-1)(Object.assign(new Error('No space left'), { code: 'ENOSPC' }));
+    const noSpace = (...args) =>
+      args.at(-1)(
+        Object.assign(new Error('No space left'), { code: 'ENOSPC' }),
+      );
     jest.spyOn(console, 'error').mockImplementation();
     jest.spyOn(nodeFs, 'write').mockImplementationOnce(noSpace);
     const files = clientWith(secret);
-    await expect(files.put('book', new Blob(['paper']))).rejects.toThrow('storage unavailable');
-    expect([await files.list('book'), await fs.readdir(`${directory}/incoming`)]).toEqual([[], []]);
+    await expect(files.put('book', new Blob(['paper']))).rejects.toThrow(
+      'storage unavailable',
+    );
+    expect([
+      await files.list('book'),
+      await fs.readdir(`${directory}/incoming`),
+    ]).toEqual([[], []]);
     await files.put('book', new Blob(['paper']));
     expect(await files.list('book')).toEqual(['book']);
   });

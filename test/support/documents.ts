@@ -23,6 +23,10 @@ export async function chooseFiles(page: Page, files: Record<string, Buffer>) {
     page.getByRole('button', { name: /Choose files|Add more files/ }).click(),
   ]);
   await chooser.setFiles(
-    Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: 'application/octet-stream' })),
+    Object.entries(files).map(([name, buffer]) => ({
+      name,
+      buffer,
+      mimeType: 'application/octet-stream',
+    })),
   );
 }

@@ -15,13 +15,19 @@ function deviceWith(pages) {
   const chunks = toChunks(pages.map(packPage));
   const files = new Map();
   const session = { memberships: [{ userId: 'ann', boardId: 'board' }] };
-  const fetchOne = jest.fn(async ({ id }) => chunks.find(chunk => chunk.id === id));
+  const fetchOne = jest.fn(async ({ id }) =>
+    chunks.find(chunk => chunk.id === id),
+  );
   const downloads = {
     readText: async path => files.get(path) ?? null,
     writeText: async (path, text) => files.set(path, text),
     list: async () => [...files.keys()].map(path => ({ path })),
   };
-  const services = { store: { getState: () => ({ session }) }, records: { fetchOne }, platform: { downloads } };
+  const services = {
+    store: { getState: () => ({ session }) },
+    records: { fetchOne },
+    platform: { downloads },
+  };
   const version = {
     id: 'v1',
     boardId: 'board',
@@ -35,15 +41,23 @@ function deviceWith(pages) {
 const BOOK = [3000, 3001, 3002].map(words => pageOf(words));
 
 test('every page comes back from its chunk with its own words and boxes', async () => {
-  const page = fc.tuple(fc.constantFrom(0, 1, 900, 6000), fc.double({ min: 0, max: 1, noNaN: true }));
+  const page = fc.tuple(
+    fc.constantFrom(0, 1, 900, 6000),
+    fc.double({ min: 0, max: 1, noNaN: true }),
+  );
   await fc.assert(
     fc.asyncProperty(fc.array(page, { minLength: 1 }), async shapes => {
       const pages = shapes.map(shape => pageOf(...shape));
       const { services, version } = deviceWith(pages);
-      expect((await loadPages(services, version)).map(({ text }) => text)).toEqual(pages.map(({ text }) => text));
+      expect(
+        (await loadPages(services, version)).map(({ text }) => text),
+      ).toEqual(pages.map(({ text }) => text));
       for (const [index, { text, boxes }] of pages.entries()) {
         const loaded = await loadPage(services, version, index + 1);
-        expect([loaded.text, loaded.boxes.length]).toEqual([text, boxes.length]);
+        expect([loaded.text, loaded.boxes.length]).toEqual([
+          text,
+          boxes.length,
+        ]);
         expect(loaded.boxes[0] ?? 0).toBeCloseTo(boxes[0] ?? 0, 3);
       }
     }),
@@ -62,7 +76,12 @@ test('one page costs one chunk, and only a damaged copy is fetched again', async
   expect(await isTextSaved(services, version)).toBe(true);
   files.set(path, saved.slice(0, 100));
   expect((await loadPages(services, version))[1].text).toBe(BOOK[1].text);
-  expect(fetchOne.mock.calls.map(([{ id }]) => id)).toEqual(['2', '1', '3', '2']);
+  expect(fetchOne.mock.calls.map(([{ id }]) => id)).toEqual([
+    '2',
+    '1',
+    '3',
+    '2',
+  ]);
 });
 
 test('a full device still reads, but does not claim to have the text', async () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import {
   createContext,
@@ -9,6 +10,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { Card } from '@components/common/Card';
 import type { Paper } from '@domain/documents/records';
+import { useReadWhileShown } from '@hooks/useNotifications';
 import { TwoPanes, useTwoPanes } from '@screens/shared/TwoPanes';
 import { PaperDetail } from '../paper/PaperDetail';
 import { PaperRow } from '../PaperRow';
@@ -25,8 +27,11 @@ export type PaperPanesProps = { children: ReactNode };
 export function PaperPanes({ children }: PaperPanesProps): ReactElement {
   const { t } = useTranslation();
   const [chosenId, choose] = useState<string | null>(null);
+  const isWide = useTwoPanes();
+  const shownId = useIsFocused() && isWide && chosenId;
+  useReadWhileShown(shownId ? { linkType: 'document', linkId: shownId } : null);
   return (
-    <ChoiceContext value={useTwoPanes() ? { chosenId, choose } : null}>
+    <ChoiceContext value={isWide ? { chosenId, choose } : null}>
       <TwoPanes
         detail={
           chosenId && <PaperDetail key={chosenId} documentId={chosenId} />

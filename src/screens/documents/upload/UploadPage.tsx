@@ -23,7 +23,9 @@ export function UploadPage({ start, replaces }: UploadPageProps): ReactElement {
     replaces,
   );
   const { control, saving } = form;
-  const isFinished = entries.length > 0 && entries.every(({ state }) => state.phase === 'published');
+  const isFinished =
+    entries.length > 0 &&
+    entries.every(({ state }) => state.phase === 'published');
   const listError = form.formState.errors.files;
   return (
     <FormPage
