@@ -34,6 +34,8 @@ export async function scheduleMeeting(
   const { meetingId } = await createMeeting.perform(board.admin.identity, {
     boardId: board.boardId,
     title: 'Board meeting',
+    location: null,
+    videoUrl: null,
     publish: !draft,
     invitesEveryone: !details.attendeeIds,
     ...details,
