@@ -13,6 +13,9 @@ export const deleteAgendaItem = boardAction(contracts.deleteAgendaItem, {
     const actionItems = await work.list('actionItems', {
       where: [['agendaItemId', '==', item.id]],
     });
+    const comments = await work.list('comments', {
+      where: [['subjectId', '==', item.id]],
+    });
 
     work.delete('agendaItems', item.id);
     storeChangedItems(
@@ -22,6 +25,7 @@ export const deleteAgendaItem = boardAction(contracts.deleteAgendaItem, {
     );
     for (const actionItem of actionItems)
       work.set('actionItems', { ...actionItem, agendaItemId: null });
+    for (const { id } of comments) work.delete('comments', id);
     await refreshPapers(work, item.documentIds);
   },
 });

@@ -31,9 +31,9 @@ export function MeetingDetail({ meetingId }: MeetingDetailProps): ReactElement {
             <BoardBookCard meeting={meeting} />
             <AgendaSection meeting={meeting} />
             <MeetingPapersSection meeting={meeting} />
+            <MeetingDecisionsSection meeting={meeting} />
             <AttendeesSection meeting={meeting} />
             <TravelSection meeting={meeting} />
-            <MeetingDecisionsSection meeting={meeting} />
             <MeetingActionsSection meeting={meeting} />
             <MinutesSection meeting={meeting} />
           </>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Search from 'lucide-react-native/icons/search';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -13,6 +14,7 @@ import { formatInstant } from '@domain/time';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useBoardTimeZone } from '@hooks/useBoard';
 import { useMeetingList, type MeetingPeriod } from '@hooks/useMeetings';
+import { useReadWhileShown } from '@hooks/useNotifications';
 import { useIsAdmin } from '@hooks/useSession';
 import { TabPage } from '@screens/shared/TabPage';
 import { TwoPanes, useTwoPanes } from '@screens/shared/TwoPanes';
@@ -37,6 +39,9 @@ export function MeetingsScreen(): ReactElement {
   const [chosenId, setChosenId] = useState<string | null>(null);
   const { list, loadMore } = useMeetingList(period);
   const shownId = twoPanes ? (chosenId ?? list.data?.[0]?.id) : null;
+  useReadWhileShown(
+    useIsFocused() && shownId ? { linkType: 'meeting', linkId: shownId } : null,
+  );
 
   // A search covers every page.
   useEffect(() => {
