@@ -9,7 +9,12 @@ async function main(): Promise<void> {
   const { fresh } = parseArgs({
     options: { fresh: { type: 'boolean', default: false } },
   }).values;
-  await startStack({ fresh, keepData: true, app: 'live' });
+  await startStack({
+    fresh,
+    keepData: true,
+    app: 'live',
+    followServerEdits: true,
+  });
   setInterval(
     () => tickSweep().catch(error => console.error(error.message)),
     SWEEP_EVERY,

@@ -34,7 +34,8 @@ async function main() {
   const stack = await startStack({
     fresh: true,
     keepData: false,
-    app: stackOnly ? 'live' : 'built',
+    followServerEdits: stackOnly,
+    app: stackOnly && !process.argv.includes('--built') ? 'live' : 'built',
   });
   offerControl(stack.services);
   if (stackOnly)

@@ -24,6 +24,7 @@ export interface StackOptions {
   keepData: boolean;
   /** "live" follows edits to the source; "built" serves an optimised build. */
   app: 'live' | 'built';
+  followServerEdits?: boolean;
 }
 
 export interface Stack {
@@ -156,7 +157,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
     await stop();
     throw error;
   }
-  if (options.app === 'live') rebundleOnEdit();
+  if (options.followServerEdits) rebundleOnEdit();
   return { services, stop };
 }
 

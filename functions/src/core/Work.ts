@@ -86,16 +86,29 @@ export class Work extends Reader {
   }
 }
 
+const ABORTED = 10;
+const ATTEMPTS = 10;
+
+/** A lock conflict inside a query surfaces under another code, which the SDK would not retry. */
+function asRetryable(error: Error): never {
+  throw /Transaction is invalid or closed/.test(error.message)
+    ? Object.assign(error, { code: ABORTED })
+    : error;
+}
+
 /** All of the steps' writes happen, or none. The steps may run more than once. */
 export function transact<Result>(
   steps: (work: Work) => Promise<Result> | Result,
 ): Promise<Result> {
-  return firestore().runTransaction(async transaction => {
-    const work = new Work(transaction);
-    const result = await steps(work);
-    work.flushInto(transaction);
-    return result;
-  });
+  return firestore().runTransaction(
+    async transaction => {
+      const work = new Work(transaction);
+      const result = await Promise.resolve(steps(work)).catch(asRetryable);
+      work.flushInto(transaction);
+      return result;
+    },
+    { maxAttempts: ATTEMPTS },
+  );
 }
 
 const ERASE_BATCH = 400;

@@ -63,7 +63,7 @@ const useStyles = themedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     borderRadius: corners.button,
     borderWidth: 3,
     borderColor: colors.navyTint,
