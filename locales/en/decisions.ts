@@ -105,10 +105,10 @@ export const decisions = {
     },
   },
   list: {
-    title: 'Decisions',
+    title: 'Resolutions',
     search: 'Search by words or number',
     filter: 'Show',
-    issued: 'Resolutions',
+    issued: 'Put to a vote',
     drafts: 'Drafts',
     open: 'Open for voting',
     register: 'Register',
@@ -184,7 +184,7 @@ export const decisions = {
   hands: {
     title: 'Show of hands',
     note: 'Each person is told what you record, and a vote that they cast themselves always stands. Tap a choice again to clear it.',
-    restFor: 'Mark the rest for',
+    restFor: 'Mark the rest in favour',
     ownVote: 'Cast their own vote',
     empty: 'Nobody can vote now.',
     save: 'Record votes',
@@ -299,6 +299,7 @@ export const decisions = {
       decided: 'Voting has closed, and the outcome is final.',
       withdrawn: 'This resolution was withdrawn.',
     },
+    noDeadline: 'A written resolution needs a deadline.',
     deadlinePassed: 'The deadline has passed. Choose one in the future.',
     meetingOver:
       'This meeting is over. Use a written resolution, or the next meeting.',

@@ -46,7 +46,7 @@ test('a recusal recorded before the papers go out closes them, and papers linked
   );
   const meeting = await scheduleMeeting(board, { draft: true });
   const item = await addAgendaItem(board, meeting, {
-    documentIds: [first.documentId],
+    documentIds: [first.paper.id],
   });
   await expect(declare(member, item.id)).rejects.toMatchObject({
     code: 'not-found',
@@ -57,17 +57,17 @@ test('a recusal recorded before the papers go out closes them, and papers linked
   await publishMeeting(board, meeting);
   await draftResolution(board, {
     agendaItemId: item.id,
-    documentIds: [later.documentId],
+    documentIds: [later.paper.id],
   });
 
   const accessOf = person =>
     Promise.all(
-      [first, later].map(({ versionId }) =>
-        person.statusOf(`versions/${versionId}`),
+      [first, later].map(({ version }) =>
+        person.statusOf(`versions/${version.id}`),
       ),
     );
   expect(await accessOf(member)).toEqual([403, 403]);
-  await expect(member.files.get(first.versionId)).rejects.toMatchObject({
+  await expect(member.files.get(first.version.id)).rejects.toMatchObject({
     reason: 'refused',
   });
   expect(await accessOf(auditor)).toEqual([200, 200]);
@@ -114,11 +114,11 @@ test('a recusal after voting discards the vote and the place in the quorum; a no
 });
 
 test('opening fixes the attached versions, and a reissue takes the newest and keeps the recusals', async () => {
-  const { documentId, versionId } = await publishPaper(board, {
+  const { paper, version } = await publishPaper(board, {
     title: 'Terms',
   });
   const resolutionId = await openResolution(board, {
-    documentIds: [documentId],
+    documentIds: [paper.id],
   });
   await recuse(board, member, resolutionId, 'resolution');
   const newer = await publishPaper(board, {
@@ -126,9 +126,9 @@ test('opening fixes the attached versions, and a reissue takes the newest and ke
     pages: ['Better terms.'],
   });
   expect((await database.get('resolutions', resolutionId)).versions).toEqual([
-    { documentId, versionId, version: 1 },
+    { documentId: paper.id, versionId: version.id, version: 1 },
   ]);
-  expect(await member.statusOf(`versions/${newer.versionId}`)).toBe(403);
+  expect(await member.statusOf(`versions/${newer.version.id}`)).toBe(403);
 
   await admin.call(contracts.withdrawResolution, { resolutionId });
   const next = await admin.call(contracts.reissueResolution, { resolutionId });

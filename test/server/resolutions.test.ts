@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 import * as contracts from '@domain/decisions/contracts';
 import { decideDueResolutions } from '../../functions/src/decisions/decide';
 import { decisionsLifecycle } from '../../functions/src/decisions/lifecycle';
+import { extractPdf } from '../../functions/src/documents/extract/extractPdf';
 import {
   closeResolution,
   draftResolution,
@@ -107,7 +108,7 @@ describe('a written resolution', () => {
   test.each([
     [
       { deadline: '' },
-      { field: 'deadline', message: 'Choose a date and a time.' },
+      { field: 'deadline', message: 'A written resolution needs a deadline.' },
     ],
     [
       { deadline: '2020-01-01T09:00' },
@@ -323,12 +324,15 @@ describe('on a board of 25 voters', () => {
       Outcome: 'Carried',
       For: '25',
     });
+    const { base64 } = await exportAs(large.admin, 'pdf');
+    const { pages } = await extractPdf(Buffer.from(base64, 'base64'));
+    expect(pages[0].text).toMatch(/Łódź.*Carried: 25 for, 0 against/s);
     const logged = await database.list('auditLog', {
       where: [
         ['boardId', '==', boardId],
         ['action', '==', contracts.exportRegister.name],
       ],
     });
-    expect(logged.map(({ title }) => title).sort()).toEqual(['CSV']);
+    expect(logged.map(({ title }) => title).sort()).toEqual(['CSV', 'PDF']);
   });
 });

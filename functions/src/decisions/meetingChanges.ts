@@ -43,7 +43,7 @@ export async function dropItemDecisions(
     work.delete('declarations', id);
 }
 
-/** Call it when an item is carried to another meeting with its `recusedUserIds`. */
+/** Call it when an item is carried to another meeting with its `recusedUserIds`. Its drafts move along. */
 export async function carryDeclarations(
   work: Work,
   fromItemId: string,
@@ -51,4 +51,8 @@ export async function carryDeclarations(
 ): Promise<void> {
   for (const declared of await declarationsOn(work, 'agendaItemId', fromItemId))
     storeDeclaration(work, placeOfItem(to), declared);
+  const place = { meetingId: to.meetingId, agendaItemId: to.id };
+  for (const draft of await resolutionsOf(work, 'agendaItemId', fromItemId))
+    if (draft.status === 'draft')
+      work.set('resolutions', { ...draft, ...place });
 }

@@ -48,7 +48,7 @@ async function inWriting(
     new Refusal(message, { code: 'invalid-argument', field: 'deadline' });
   if (committeeId)
     await work.requireOnBoard('committees', committeeId, boardId);
-  if (!wall) throw badDeadline(t('validation.dateTime'));
+  if (!wall) throw badDeadline(t('decisions.errors.noDeadline'));
   const { timeZone } = await work.require('boards', boardId);
   const deadline = toInstant(wall, timeZone);
   if (deadline === null)

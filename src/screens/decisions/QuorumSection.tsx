@@ -8,7 +8,9 @@ import { Section } from '@components/common/Section';
 import { roomQuorum, rsvpQuorum } from '@domain/decisions/quorum';
 import { rollCallText } from '@domain/decisions/wording';
 import type { Meeting } from '@domain/meetings/records';
+import { meetingStatusAt } from '@domain/meetings/status';
 import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useNow } from '@hooks/useNow';
 import { useTurnout } from '@hooks/useRollCall';
 import { useIsAdmin } from '@hooks/useSession';
 import { QuorumRow } from './QuorumRow';
@@ -19,6 +21,7 @@ export function QuorumSection({ meeting }: QuorumSectionProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isAdmin = useIsAdmin();
+  const begun = meetingStatusAt(meeting, useNow()) !== 'scheduled';
   const open = (): void =>
     navigation.navigate('RollCall', { meetingId: meeting.id });
 
@@ -27,13 +30,13 @@ export function QuorumSection({ meeting }: QuorumSectionProps): ReactElement {
       <Loaded compact live={useTurnout(meeting)}>
         {({ electorate, attendance, rollCall }) => (
           <RowGroup>
-            {meeting.status !== 'completed' && (
+            {meeting.status !== 'completed' && !(begun && rollCall) && (
               <QuorumRow
                 basis="byRsvp"
                 quorum={rsvpQuorum(electorate, attendance)}
               />
             )}
-            {rollCall && (
+            {begun && rollCall && (
               <QuorumRow
                 basis="inRoom"
                 quorum={roomQuorum({ ...rollCall, ...electorate })}

@@ -67,11 +67,11 @@ function ResolutionPage({
           </Card>
         </Section>
         <AttachedPapersSection resolution={resolution} />
-        {canOpen(me, resolution) && (
-          <ThreadRow subjectType="resolution" subjectId={id} />
-        )}
         {canOpen(me, resolution) && status !== 'draft' && (
-          <VotesSection resolution={resolution} votes={votes} />
+          <>
+            <ThreadRow subjectType="resolution" subjectId={id} />
+            <VotesSection resolution={resolution} votes={votes} />
+          </>
         )}
         <DeclarationsSection
           subjectType={agendaItemId ? 'agendaItem' : 'resolution'}
