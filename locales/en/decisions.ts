@@ -131,7 +131,7 @@ export const decisions = {
     textStart: 'That the board…',
     papers: 'Papers',
     vote: 'The vote',
-    threshold: 'Majority needed',
+    threshold: 'Majority',
     body: 'Decided by',
     wholeBoard: 'The whole board',
     deadline: 'Deadline',
@@ -201,6 +201,7 @@ export const decisions = {
   },
   waiting: {
     title: 'Your vote is needed',
+    until: '{{title}}\nCloses {{time}}',
     more: 'More resolutions are waiting for your vote.',
   },
   declarations: {
@@ -236,7 +237,7 @@ export const decisions = {
     whose: 'Whose interests',
     mine: 'Mine',
     everyone: 'Whole board',
-    search: 'Search people and organisations',
+    search: 'Search interests',
     note: 'You and this board’s administrators see your register. When an interest touches an agenda item or a resolution, declare it there.',
     empty: 'No interests registered.',
     emptyHint:

@@ -1,4 +1,5 @@
 import * as contracts from '@domain/decisions/contracts';
+import { carryAgendaItem, deleteAgendaItem } from '@domain/meetings/contracts';
 import { decisionsLifecycle } from '../../functions/src/decisions/lifecycle';
 import {
   addInterest,
@@ -17,6 +18,7 @@ import {
   endMeeting,
   publishMeeting,
   scheduleMeeting,
+  setAgendaStatus,
   startMeeting,
 } from '../support/meetings';
 import { database, newBoard, newPerson } from '../support/world';
@@ -155,6 +157,35 @@ test('a finished meeting’s roll call keeps the voters of its day', async () =>
     presence: { [member.id]: 'present', [third.id]: 'remote' },
     voterIds: expect.arrayContaining([member.id, auditor.id, third.id]),
   });
+});
+
+test('a deferred item takes its drafts and recusals to the next meeting, and deleting it takes them away', async () => {
+  const [first, next] = [
+    await startMeeting(board, await scheduleMeeting(board)),
+    await scheduleMeeting(board),
+  ];
+  const item = await addAgendaItem(board, first);
+  const id = await draftResolution(board, { agendaItemId: item.id });
+  await recuse(board, member, item.id);
+  await setAgendaStatus(board, item, 'deferred');
+  await admin.call(carryAgendaItem, {
+    meetingId: next.id,
+    deferredItemId: item.id,
+  });
+
+  const { meetingId, agendaItemId, recusedUserIds } = await database.get(
+    'resolutions',
+    id,
+  );
+  const declaration = () =>
+    database.get('declarations', `${agendaItemId}_${member.id}`);
+  expect([meetingId, recusedUserIds]).toEqual([next.id, [member.id]]);
+  expect(await declaration()).toMatchObject({ meetingId, recused: true });
+  await admin.call(deleteAgendaItem, { meetingId, agendaItemId });
+  expect([await database.get('resolutions', id), await declaration()]).toEqual([
+    null,
+    null,
+  ]);
 });
 
 test('only its owner changes an interest', async () => {

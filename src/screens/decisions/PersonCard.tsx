@@ -30,5 +30,5 @@ export function PersonCard({
 }
 
 const styles = StyleSheet.create({
-  choice: { paddingHorizontal: space.sm, paddingBottom: space.sm },
+  choice: { paddingHorizontal: space.xs, paddingBottom: space.xs },
 });

@@ -2,8 +2,6 @@ import Vote from 'lucide-react-native/icons/vote';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@components/common/Banner';
-import { Icon } from '@components/common/Icon';
-import { RowCard } from '@components/common/RowCard';
 import { formatInstant } from '@domain/time';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useWaitingVotes } from '@hooks/useVotes';
@@ -15,20 +13,19 @@ export function WaitingVotesBanner(): ReactNode {
   return (
     <>
       {waiting.map(({ id, title, deadline }) => (
-        <RowCard
+        <Banner
           key={id}
-          tint="gold"
-          stripe="gold"
-          leading={<Icon glyph={Vote} size={24} color="goldText" />}
+          tone="gold"
+          icon={Vote}
           title={t('decisions.waiting.title')}
-          detail={[
-            title,
+          text={
             deadline === null
-              ? t('decisions.notices.voteNow')
-              : t('decisions.closes', {
+              ? title
+              : t('decisions.waiting.until', {
+                  title,
                   time: formatInstant(deadline, 'dateTime'),
-                }),
-          ]}
+                })
+          }
           onPress={() =>
             navigation.navigate('Resolution', { resolutionId: id })
           }
