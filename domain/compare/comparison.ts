@@ -31,6 +31,11 @@ export interface Comparison {
 /** A line this much shorter than the page's longest ends a paragraph, heading or table row. */
 const SHORT_LINE = 0.75;
 
+const linksFor = (flows: Both<Flow>): Links =>
+  new Links(
+    onBothSides(side => flows[side].keys.subarray(0, flows[side].length)),
+  );
+
 function* readBody(layout: Layout, vocabulary: Vocabulary): Steps<Flow> {
   const flow = new Flow(vocabulary);
   yield* mapInSteps(layout.lines, (lines, page) => {
@@ -66,7 +71,7 @@ function* compareMargins(
       return span(start, flow.length);
     }),
   );
-  const links = new Links(onBothSides(side => flows[side].keys));
+  const links = linksFor(flows);
   const changes: MarginChange[] = [];
   for (const [index, stretch] of stretches.entries()) {
     yield* align(links, stretch);
@@ -99,7 +104,7 @@ export function* compareTexts(pages: Both<PageText[]>): Steps<Comparison> {
   for (const side of SIDES) flows[side].mendBrokenWords();
 
   const body = onBothSides(side => span(0, flows[side].length));
-  const links = new Links(onBothSides(side => flows[side].keys));
+  const links = linksFor(flows);
   yield* align(links, body);
   const pieces = yield* piecesOf(flows, links, body, yield* linkMoves(links));
   const differences = yield* findMarginDifferences(layouts, flows, pieces);

@@ -23,7 +23,7 @@ export function whereToOpen(
   const adjoinsNext = (at: number): boolean =>
     pages[at + 1] === pages[at] &&
     words[at + 1] - words[at] <= 1 &&
-    !flow.paragraphEnds.has(at);
+    !flow.endsParagraph[at];
   const found = span(changed.start, changed.start + 1);
   while (lengthOf(found) < wanted && adjoinsNext(found.end - 1)) found.end += 1;
   while (lengthOf(found) < least && adjoinsNext(found.start - 1))

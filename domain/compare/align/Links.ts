@@ -12,7 +12,7 @@ export class Links implements Both<Int32Array> {
   readonly before: Int32Array;
   readonly after: Int32Array;
 
-  constructor(readonly keys: Both<number[]>) {
+  constructor(readonly keys: Both<Int32Array>) {
     this.before = new Int32Array(keys.before.length).fill(UNLINKED);
     this.after = new Int32Array(keys.after.length).fill(UNLINKED);
   }

@@ -36,8 +36,8 @@ function equalRuns({ keys }: Links, gap: Gap, maxEditLength: number): Run[] {
   let before = gap.before.start;
   let after = gap.after.start;
   const parts = diffArrays(
-    keys.before.slice(before, gap.before.end),
-    keys.after.slice(after, gap.after.end),
+    Array.from(keys.before.subarray(before, gap.before.end)),
+    Array.from(keys.after.subarray(after, gap.after.end)),
     { maxEditLength },
   );
   const runs: Run[] = [];

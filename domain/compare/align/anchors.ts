@@ -10,7 +10,7 @@ const MOST_OCCURRENCES = 24;
 
 /** Visits each run of `size` tokens with its rolling hash, unless that is under `floor`. */
 export function* eachPhrase(
-  keys: number[],
+  keys: Int32Array,
   { start, end }: Span,
   size: number,
   visit: (hash: number, at: number) => void,
@@ -62,7 +62,7 @@ function* longestChain(anchors: Both<number>[]): Steps<Both<number>[]> {
  * in both is paired nth with nth, so that a paper included twice still aligns.
  */
 export function* findAnchors(
-  keys: Both<number[]>,
+  keys: Both<Int32Array>,
   gap: Both<Span>,
   size: number,
 ): Steps<Both<number>[]> {

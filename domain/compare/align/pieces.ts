@@ -81,7 +81,7 @@ function* walk(
 }
 
 function breakStrength(flow: Flow, next: number): number {
-  if (flow.paragraphEnds.has(next - 1)) return 2;
+  if (flow.endsParagraph[next - 1]) return 2;
   return flow.startsSentence(next) ? 1.5 : 0;
 }
 
@@ -123,8 +123,8 @@ const isRespelling = (flows: Both<Flow>, piece: Piece): boolean =>
   piece.kind === 'changed' &&
   shorterSideOf(piece) > 0 &&
   longerSideOf(piece) <= LONGEST_RESPELLING &&
-  flows.before.texts[piece.before.start][0] ===
-    flows.after.texts[piece.after.start][0] &&
+  flows.before.textAt(piece.before.start)[0] ===
+    flows.after.textAt(piece.after.start)[0] &&
   readTheSame(
     flows.before.spellingOf(piece.before),
     flows.after.spellingOf(piece.after),

@@ -1,4 +1,3 @@
-import { fold } from '../../fold';
 import { mapInSteps, type Steps } from '../slices';
 import type { Line } from './lines';
 
@@ -9,12 +8,15 @@ interface Entry {
   target: number;
 }
 
-const MOST_HEADING_LINES = 3;
 const FURTHEST_TARGET = 1000;
+const FIRST_ENTRIES_TRIED = 4;
 const ASCENDING_SHARE = 0.8;
 
 const squeezed = (text: string): string =>
-  fold(text).replace(/[\s!-/:-@[-`{-~·–—…、]/g, '');
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[ -/:-@[-`{-~·–—、‘’]+/g, '');
 
 function entriesOn(lines: Line[]): Entry[] {
   const entries: Entry[] = [];
@@ -36,14 +38,13 @@ function entriesOn(lines: Line[]): Entry[] {
     : [];
 }
 
-function headingsOn(lines: Line[]): Set<string> {
-  const texts = lines.map(({ text }) => squeezed(text));
-  const headings = new Set<string>();
-  texts.forEach((_, start) => {
-    for (let count = 1; count <= MOST_HEADING_LINES; count++)
-      headings.add(texts.slice(start, start + count).join(''));
+function hasHeading(lines: string[], title: string): boolean {
+  return lines.some((_, first) => {
+    let length = 0;
+    for (let at = first; lines[at] && title.startsWith(lines[at], length); at++)
+      length += lines[at].length;
+    return length === title.length;
   });
-  return headings;
 }
 
 /**
@@ -54,7 +55,11 @@ export function* findContentsEntries(
   lines: Line[][],
   pageNumbers: number[][],
 ): Steps<Set<Line>> {
-  const headings: Set<string>[] = [];
+  const squeezedPages: string[][] = [];
+  const squeezedLinesOf = (page: number): string[] =>
+    (squeezedPages[page] ??= squeezed(
+      lines[page].map(({ text }) => text).join('\n'),
+    ).split('\n'));
   const pagesNumbered = new Map<number, number[]>();
   pageNumbers.forEach((numbers, page) => {
     for (const number of numbers)
@@ -71,14 +76,18 @@ export function* findContentsEntries(
     return titles
       .map(squeezed)
       .some(
-        title =>
-          /\D/.test(title) &&
-          (headings[page] ??= headingsOn(lines[page])).has(title),
+        title => /\D/.test(title) && hasHeading(squeezedLinesOf(page), title),
       );
   }
 
   const confirmed = yield* mapInSteps(lines, (own, page) => {
     const entries = entriesOn(own);
+    if (
+      !entries
+        .slice(0, FIRST_ENTRIES_TRIED)
+        .some(entry => leadsToHeading(entry, page))
+    )
+      return [];
     const leading = entries.filter(entry => leadsToHeading(entry, page));
     const titles = new Set(leading.map(entry => entry.titles[0]));
     return titles.size > 1 && titles.size * 2 >= entries.length ? leading : [];

@@ -14,6 +14,7 @@ const NUMBERING =
 const ORNAMENTS_ONLY = /^(?:[ |·•]*|([-–—]) +\1|[-–—]{2}|\[ *\])$/;
 const ROMAN = 'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv'.split(' ');
 const YEAR = /^(?:19|20)\d\d$/;
+const LONGEST_BARE_NUMBERING = 24;
 const MARGIN = 0.07;
 const WIDE_GAP = 0.025;
 
@@ -38,6 +39,7 @@ function candidatesIn(
   edge: EdgeLine,
 ): Candidate[] {
   const { text, apart } = edge;
+  if (!apart && text.length > LONGEST_BARE_NUMBERING) return [];
   const found: Candidate[] = [];
   const add = (
     value: number,

@@ -16,7 +16,7 @@ export interface Placement {
 function charactersBefore(flow: Flow, token: number): number {
   let count = 0;
   for (let at = token - 1; flow.inSameWord(at, token); at--)
-    count += flow.texts[at].length;
+    count += flow.textAt(at).length;
   return count;
 }
 
@@ -30,7 +30,7 @@ function highlightsOf(
     const offset = charactersBefore(flow, token);
     return [
       { ...place, offset },
-      { ...place, offset: offset + flow.texts[token].length },
+      { ...place, offset: offset + flow.textAt(token).length },
       ...(flow.broken.get(token)?.rest ?? []).map(at => ({ ...at, offset: 1 })),
     ];
   });

@@ -16,48 +16,44 @@ const LEADER =
 const SENTENCE_END = /(?:[^\d.]{2}|\d{3})[.!?;؟]["”)]?$|[。！？；]/;
 const BETWEEN_LETTERS = /^[^\d!-@]-[^\d!-@£€¥]/;
 
-/** A version's text as one run of tokens, free of its lines and pages, with where each stands. */
+const COLUMNS = ['ids', 'keys', 'pages', 'words', 'endsParagraph'] as const;
+
+/**
+ * A version's text as one run of tokens, free of its lines and pages, with where each
+ * stands. A book has a million, so they are columns of numbers, valid up to `length`.
+ */
 export class Flow {
-  readonly keys: number[] = [];
-  readonly texts: string[] = [];
-  readonly pages: number[] = [];
-  readonly words: number[] = [];
+  length = 0;
+  keys = new Int32Array(0);
+  pages = new Int32Array(0);
+  words = new Int32Array(0);
+  endsParagraph = new Int32Array(0);
   /** Tokens broken at a line's end, with the places of their later parts. */
   readonly broken = new Map<number, { spelling: string; rest: Place[] }>();
-  readonly paragraphEnds = new Set<number>();
+  private ids = new Int32Array(0);
   private endsInHyphen = false;
 
   constructor(private readonly vocabulary: Vocabulary) {}
 
-  get length(): number {
-    return this.keys.length;
-  }
-
   addLine(text: string, page: number, firstWord: number): void {
-    const { keys, texts, pages, words, vocabulary } = this;
+    const { vocabulary } = this;
     const parts = (
       MAY_HAVE_LEADER.test(text) ? text.replace(LEADER, blanked) : text
     ).split(' ');
-    let last = '';
+    let last: number | undefined;
     for (let index = 0; index < parts.length; index++) {
-      const tokens = vocabulary.tokensOf(parts[index]);
-      for (let part = 0; part < tokens.length; part++) {
-        last = tokens[part].text;
-        if (this.endsInHyphen) {
-          this.continueWord(last, { page, word: firstWord + index });
-        } else {
-          keys.push(tokens[part].key);
-          texts.push(last);
-          pages.push(page);
-          words.push(firstWord + index);
-        }
-      }
+      last = vocabulary.knownId(parts[index]);
+      if (last !== undefined) this.add(last, page, firstWord + index);
+      else
+        for (last of vocabulary.idsOf(parts[index]))
+          this.add(last, page, firstWord + index);
     }
-    this.endsInHyphen = last.length > 1 && last.endsWith('-');
+    const ending = last === undefined ? '' : vocabulary.texts[last];
+    this.endsInHyphen = ending.length > 1 && ending[ending.length - 1] === '-';
   }
 
   endParagraph(): void {
-    if (!this.endsInHyphen) this.paragraphEnds.add(this.length - 1);
+    if (!this.endsInHyphen) this.endsParagraph[this.length - 1] = 1;
   }
 
   endContentsEntry(): void {
@@ -74,23 +70,26 @@ export class Flow {
   /** Call this once both versions are read, so that either can show how a word is spelled. */
   mendBrokenWords(): void {
     for (const [index, { spelling }] of this.broken) {
-      const { key, text } = this.vocabulary.mend(spelling);
-      this.keys[index] = key;
-      this.texts[index] = text;
+      this.ids[index] = this.vocabulary.idOfBroken(spelling);
+      this.keys[index] = this.vocabulary.keys[this.ids[index]];
     }
+  }
+
+  textAt(index: number): string {
+    return this.vocabulary.texts[this.ids[index]];
   }
 
   /** The tokens as a person reads them, each with the space or line break that follows it. */
   textOf(tokens: Span): string {
     return indexesIn(tokens)
-      .map(index => this.texts[index] + this.separatorAfter(index))
+      .map(index => this.textAt(index) + this.separatorAfter(index))
       .join('');
   }
 
   /** The tokens with their line-end hyphens still marked. */
   spellingOf(tokens: Span): string {
     return indexesIn(tokens)
-      .map(index => this.broken.get(index)?.spelling ?? this.texts[index])
+      .map(index => this.broken.get(index)?.spelling ?? this.textAt(index))
       .join(' ');
   }
 
@@ -98,8 +97,8 @@ export class Flow {
     return (
       index <= 0 ||
       index >= this.length ||
-      this.paragraphEnds.has(index - 1) ||
-      SENTENCE_END.test(this.texts[index - 1])
+      this.endsParagraph[index - 1] === 1 ||
+      SENTENCE_END.test(this.textAt(index - 1))
     );
   }
 
@@ -108,15 +107,36 @@ export class Flow {
   }
 
   private separatorAfter(index: number): string {
-    if (this.paragraphEnds.has(index)) return '\n';
-    const spaceless = this.texts.slice(index, index + 2).filter(isSpaceless);
+    if (this.endsParagraph[index]) return '\n';
+    const spaceless = [index, index + 1].filter(at =>
+      isSpaceless(this.textAt(at)),
+    );
     const needed = this.inSameWord(index, index + 1) ? 1 : 2;
     return spaceless.length >= needed ? '' : ' ';
   }
 
+  private add(id: number, page: number, word: number): void {
+    if (this.endsInHyphen)
+      return this.continueWord(this.vocabulary.texts[id], { page, word });
+    if (this.length === this.ids.length) this.grow();
+    const index = this.length++;
+    this.ids[index] = id;
+    this.keys[index] = this.vocabulary.keys[id];
+    this.pages[index] = page;
+    this.words[index] = word;
+  }
+
+  private grow(): void {
+    for (const name of COLUMNS) {
+      const longer = new Int32Array(2 * this.length + 1024);
+      longer.set(this[name]);
+      this[name] = longer;
+    }
+  }
+
   private continueWord(tail: string, place: Place): void {
     const index = this.length - 1;
-    const { spelling: head = this.texts[index], rest = [] } =
+    const { spelling: head = this.textAt(index), rest = [] } =
       this.broken.get(index) ?? {};
     const hyphen = BETWEEN_LETTERS.test(head.slice(-2) + tail)
       ? OPTIONAL_HYPHEN

@@ -1,7 +1,7 @@
 /** Marks a hyphen at a line's end, which may or may not belong to the word. */
 export const OPTIONAL_HYPHEN = '\u00ad';
 
-const PLAIN = /^[!-^a-~]*$/;
+const PLAIN = /^[!-^a-~]+$/;
 // Only these are decomposed: doing so everywhere would make 10² equal 102.
 const PRESENTATION_FORMS = /[\u2f00-\u2fdf\ufb00-\ufdff\ufe70-\ufefc]/g;
 const INVISIBLE = /[\u00ad\u0640\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
@@ -11,9 +11,11 @@ const MEANINGFUL_SPACE =
 /** A word this long, such as an address, is broken anywhere to fit its line. */
 const UNBREAKABLE = /^\S{30,}$/;
 
+/** Most words are plain ASCII, which needs no cleaning. */
+export const isPlain = (word: string): boolean => PLAIN.test(word);
+
 /** A word as it is shown, without ligatures or invisible marks. */
 export function cleaned(word: string): string {
-  if (PLAIN.test(word)) return word;
   return word
     .replace(PRESENTATION_FORMS, form => form.normalize('NFKC'))
     .replace(/[\u2010\u2011]|\u00ad$/g, '-')
@@ -23,7 +25,7 @@ export function cleaned(word: string): string {
 
 /** A token as it is compared, whichever glyphs its font has for the same sign. */
 export function comparable(token: string): string {
-  if (PLAIN.test(token)) return token;
+  if (isPlain(token)) return token;
   return token
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')

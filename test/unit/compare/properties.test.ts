@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 import { compareTexts, type Comparison } from '@domain/compare/comparison';
 import { inSlices } from '@domain/compare/slices';
-import { lengthOf, type Side, type Span } from '@domain/compare/spans';
+import {
+  indexesIn,
+  lengthOf,
+  type Side,
+  type Span,
+} from '@domain/compare/spans';
 import { compared } from '../../support/compare/compared';
 import {
   edited,
@@ -17,8 +22,8 @@ function expectToRebuild(
   before: string[],
   after: string[],
 ) {
-  const words = (side: Side, { start, end }: Span) =>
-    flows[side].texts.slice(start, end);
+  const words = (side: Side, tokens: Span) =>
+    indexesIn(tokens).map(at => flows[side].textAt(at));
   const placed = pieces.filter(({ kind }) => kind !== 'left');
   expect(
     placed.flatMap(piece =>
