@@ -1,5 +1,6 @@
 import type { Comparison } from '@domain/compare/comparison';
 import type { Both, Side, Span } from '@domain/compare/spans';
+import { readableText } from '@domain/compare/text/readableText';
 
 export interface ChangeList {
   changes: { removed: string; added: string }[];
@@ -14,7 +15,7 @@ export function changeListOf({
   notCompared,
 }: Comparison): ChangeList {
   const textOf = (stretch: Both<Span>, side: Side): string =>
-    flows[side].textOf(stretch[side]).replace(/\n/g, ' ').trim();
+    readableText(flows[side], stretch[side]).replace(/\s/g, ' ').trim();
   return {
     changes: [...pieces, ...margins.flatMap(margin => margin.pieces)]
       .filter(({ kind }) => kind === 'changed')

@@ -36,8 +36,7 @@ const linksFor = (flows: Both<Flow>): Links =>
     onBothSides(side => flows[side].keys.subarray(0, flows[side].length)),
   );
 
-function* readBody(layout: Layout, vocabulary: Vocabulary): Steps<Flow> {
-  const flow = new Flow(vocabulary);
+function* readBody(flow: Flow, layout: Layout): Steps {
   yield* mapInSteps(layout.lines, (lines, page) => {
     const running = layout.running[page].map(({ line }) => line);
     const longest = lines.reduce(
@@ -52,7 +51,6 @@ function* readBody(layout: Layout, vocabulary: Vocabulary): Steps<Flow> {
     }
   });
   flow.endText();
-  return flow;
 }
 
 function* compareMargins(
@@ -88,19 +86,17 @@ function* compareMargins(
 }
 
 /** A scan with only a stamped header or page number counts too. */
-function pagesWithoutText({ lines, running }: Layout, body: Span): number[] {
+function pagesWithoutText({ lines, running }: Layout): number[] {
   return lines.flatMap(({ length }, page) =>
-    length === (body.end > 0 ? running[page].length : 0) ? [page + 1] : [],
+    length === running[page].length ? [page + 1] : [],
   );
 }
 
 export function* compareTexts(pages: Both<PageText[]>): Steps<Comparison> {
   const layouts = yield* layoutsOf(pages);
   const vocabulary = new Vocabulary();
-  const flows = {
-    before: yield* readBody(layouts.before, vocabulary),
-    after: yield* readBody(layouts.after, vocabulary),
-  };
+  const flows = onBothSides(side => new Flow(pages[side], vocabulary));
+  for (const side of SIDES) yield* readBody(flows[side], layouts[side]);
   for (const side of SIDES) flows[side].mendBrokenWords();
 
   const body = onBothSides(side => span(0, flows[side].length));
@@ -114,8 +110,6 @@ export function* compareTexts(pages: Both<PageText[]>): Steps<Comparison> {
     body,
     pieces,
     margins: yield* compareMargins(flows, differences),
-    notCompared: onBothSides(side =>
-      pagesWithoutText(layouts[side], body[side]),
-    ),
+    notCompared: onBothSides(side => pagesWithoutText(layouts[side])),
   };
 }

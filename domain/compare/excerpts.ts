@@ -10,6 +10,7 @@ import {
   type Span,
 } from './spans';
 import type { Flow } from './text/Flow';
+import { readableText } from './text/readableText';
 
 /** A run of text that is drawn in one way. */
 export interface TextFragment {
@@ -97,7 +98,7 @@ function fragmentOf(
   tokens: Span,
   look: TextFragment['look'],
 ): TextFragment {
-  const spaced = flow.textOf(tokens);
+  const spaced = readableText(flow, tokens);
   const text = spaced.trimEnd();
   return { text, gap: spaced.slice(text.length), look };
 }
@@ -112,10 +113,14 @@ export function fragmentsOf(
   const main = sides[sides.length - 1];
   return pieces
     .flatMap((piece, index) => {
-      if (piece.kind !== 'same')
-        return sides.map(side =>
+      if (piece.kind !== 'same') {
+        const both = sides.map(side =>
           fragmentOf(flows[side], piece[side], LOOK_OF_CHANGE[side]),
         );
+        if (both[1]?.text && !flows.before.startsSentence(piece.before.start))
+          both[0].gap = ' ';
+        return both;
+      }
       const look = piece.move ? 'moved' : 'same';
       const fragment = fragmentOf(flows[main], piece[main], look);
       const { start, end } = piece.after;

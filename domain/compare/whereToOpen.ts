@@ -1,6 +1,7 @@
 import type { Change } from './outline';
 import { lengthOf, span, type Both, type Side } from './spans';
 import type { Flow } from './text/Flow';
+import { readableText } from './text/readableText';
 
 const FIND_TOKENS = { least: 3, most: 6 };
 
@@ -31,6 +32,6 @@ export function whereToOpen(
   return {
     side,
     page: pages[found.start] + 1,
-    find: flow.textOf(found).trim(),
+    find: readableText(flow, found).trim(),
   };
 }

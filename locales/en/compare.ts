@@ -65,12 +65,9 @@ export const compare = {
   },
   unplaced: {
     title: 'Notes not placed',
-    hint: 'The text that these marked has changed or gone. They are still on the version where you made them.',
-    where: 'Version {{version}}, page {{page}}',
-    withdrawn: 'Page {{page}} of a withdrawn version',
+    hint: 'What these marked has changed, gone, or has no text to follow. They are still on the version where you made them.',
+    withdrawn: 'On a withdrawn version',
   },
-  kinds: { highlight: 'Highlight', note: 'Note', ink: 'Drawing' },
-  quotation: '“{{text}}”',
 
   find: {
     label: 'Find in this paper',
@@ -98,7 +95,6 @@ export const compare = {
     sections: { titles: 'Titles', notes: 'Your notes', texts: 'In the text' },
     matches_one: '{{count}} match',
     matches_other: '{{count, number}} matches',
-    noteIn: '{{title}}, page {{page}}',
     notSearched_one: 'The text of {{count}} paper was not searched.',
     notSearched_other: 'The text of {{count, number}} papers was not searched.',
     partlySearched_one: '{{count}} paper has pages without text.',

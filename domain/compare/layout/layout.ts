@@ -1,10 +1,10 @@
 import type { PageText } from '../../documents/pageText';
 import { mapInSteps, type Steps } from '../slices';
-import { onBothSides, OTHER_SIDE, SIDES, type Both } from '../spans';
+import { onBothSides, SIDES, type Both } from '../spans';
 import { findContentsEntries } from './contents';
-import { edgeLinesOf, linesOf, type EdgeLine, type Line } from './lines';
+import { areLevel, edgeLinesOf, linesOf, type EdgeLine, type Line } from './lines';
 import { blankPageNumbers } from './pageNumbers';
-import { findRunningLines } from './runningLines';
+import { findRunningLines, withStandIns } from './runningLines';
 import { setFrames } from './sectionNames';
 
 /** What pagination added to a version's text. Each list has one entry for each page. */
@@ -36,17 +36,27 @@ function* layoutOf(pages: PageText[]): Steps<Layout> {
 
 /** A version may be too short for its header to repeat, while the other shows what it is. */
 function* shareRunningLines(layouts: Both<Layout>): Steps {
+  const examples = new Map(
+    SIDES.flatMap(side => layouts[side].running.flat()).map(edge => [
+      edge.frame,
+      edge,
+    ]),
+  );
   for (const side of SIDES) {
     const { edges, running, frames } = layouts[side];
-    layouts[side].running = yield* mapInSteps(edges, (own, page) =>
+    function isKnown(edge: EdgeLine): boolean {
+      const example = examples.get(edge.frame);
+      return !!example && (!frames.has(edge.frame) || areLevel(edge, example));
+    }
+    const shared = yield* mapInSteps(edges, (own, page) =>
       own.filter(
         edge =>
           running[page].includes(edge) ||
-          (layouts[OTHER_SIDE[side]].frames.has(edge.frame) &&
-            !frames.has(edge.frame) &&
+          (isKnown(edge) &&
             own.find(({ frame }) => frame === edge.frame) === edge),
       ),
     );
+    layouts[side].running = yield* withStandIns(edges, shared);
   }
 }
 

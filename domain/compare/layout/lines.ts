@@ -33,6 +33,11 @@ const LINES_PER_EDGE = 4;
 const APART_IN_LINE_HEIGHTS = 1.8;
 const LEVEL_TOLERANCE = 0.008;
 
+/** No body text comes this close to a page's top or bottom. */
+export const MARGIN = 0.07;
+
+export const isWhereBodyStarts = (y: number): boolean => y > MARGIN && y < 0.5;
+
 export function linesOf({ text, boxes }: PageText): Line[] {
   let words = 0;
   return (text ? text.split('\n') : []).map(line => {
@@ -54,7 +59,8 @@ function outermost(inward: Line[], edge: 0 | 1): EdgeLine[] {
     .filter(({ y }) => Math.abs(y - edge) < EDGE_DEPTH);
   const gapFollows = outer.map(({ y, height }, index) => {
     const next = inward[index + 1];
-    return !next || Math.abs(next.y - y) > height * APART_IN_LINE_HEIGHTS;
+    if (!next) return !isWhereBodyStarts(y);
+    return Math.abs(next.y - y) > height * APART_IN_LINE_HEIGHTS;
   });
   return outer.map((line, index) => ({
     line,

@@ -1,6 +1,12 @@
 import { wordBox, type PageText } from '../../documents/pageText';
 import { mapInSteps, type Steps } from '../slices';
-import { around, blanked, type EdgeLine } from './lines';
+import {
+  around,
+  blanked,
+  isWhereBodyStarts,
+  MARGIN,
+  type EdgeLine,
+} from './lines';
 
 interface Candidate extends Pick<EdgeLine, 'text' | 'wording'> {
   edge: EdgeLine;
@@ -15,7 +21,6 @@ const ORNAMENTS_ONLY = /^(?:[ |·•]*|([-–—]) +\1|[-–—]{2}|\[ *\])$/;
 const ROMAN = 'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv'.split(' ');
 const YEAR = /^(?:19|20)\d\d$/;
 const LONGEST_BARE_NUMBERING = 24;
-const MARGIN = 0.07;
 const WIDE_GAP = 0.025;
 
 /** Tells "Annual report   4" from a heading such as "Resolution 4". */
@@ -38,7 +43,8 @@ function candidatesIn(
   place: number,
   edge: EdgeLine,
 ): Candidate[] {
-  const { text, apart } = edge;
+  const { text, line } = edge;
+  const apart = edge.apart && (edge.isOutermost || !isWhereBodyStarts(line.y));
   if (!apart && text.length > LONGEST_BARE_NUMBERING) return [];
   const found: Candidate[] = [];
   const add = (
@@ -65,7 +71,9 @@ function candidatesIn(
     const rest = text.slice(match.index + own.length);
     const isWholeWord = /(?:^| )$/.test(lead) && /^(?: |$)/.test(rest);
     const isPlausible = ORNAMENTS_ONLY.test(lead + rest)
-      ? label || value === place || (apart && !YEAR.test(digits))
+      ? label ||
+        (value === place && !isWhereBodyStarts(line.y)) ||
+        (apart && !YEAR.test(digits))
       : apart &&
         isWholeWord &&
         (label || (value <= place + 1 && standsAlone(page, edge, lead, rest)));
@@ -90,7 +98,7 @@ export function* blankPageNumbers(
     const numbers = own
       .filter(
         ({ edge, offset, wording }) =>
-          (offset === 0 && !wording && edge.apart) ||
+          (offset === 0 && edge.apart && (!wording || pages.length === 1)) ||
           nearby.some(
             other =>
               other.offset === offset &&

@@ -3,11 +3,23 @@ import { areLevel, around, type EdgeLine, type Line } from './lines';
 
 const REACH = 3;
 
-/** As a header does on the one page where its figure was changed. */
-function resembles(a: EdgeLine, b: EdgeLine): boolean {
-  const [words, others] = [a, b].map(({ wording }) => wording.split(' '));
-  const shared = words.filter(word => others.includes(word)).length;
-  return shared * 2 >= Math.max(words.length, others.length);
+function* findRepeating(
+  lines: Line[][],
+  edges: EdgeLine[][],
+): Steps<Set<EdgeLine>> {
+  const repeating = yield* mapInSteps(edges, (own, page) => {
+    const nearby = around(edges, page, REACH);
+    const isOncePerPage = ({ line }: EdgeLine): boolean =>
+      !lines[page].some(other => other !== line && other.text === line.text);
+    return own.filter(
+      edge =>
+        nearby.some(
+          other => areLevel(edge, other) && other.frame === edge.frame,
+        ) &&
+        (edge.apart || isOncePerPage(edge)),
+    );
+  });
+  return new Set(repeating.flat());
 }
 
 /**
@@ -18,22 +30,7 @@ export function* findRunningLines(
   lines: Line[][],
   edges: EdgeLine[][],
 ): Steps<EdgeLine[][]> {
-  const repeating = new Set<EdgeLine>();
-  yield* mapInSteps(edges, (own, page) => {
-    const nearby = around(edges, page, REACH);
-    for (const edge of own) {
-      const repeats =
-        nearby.some(
-          other => areLevel(edge, other) && other.frame === edge.frame,
-        ) &&
-        (edge.apart ||
-          !lines[page].some(
-            line => line !== edge.line && line.text === edge.line.text,
-          ));
-      if (repeats) repeating.add(edge);
-    }
-  });
-
+  const repeating = yield* findRepeating(lines, edges);
   const steady = yield* mapInSteps(edges, (own, page) =>
     own.filter(edge => {
       if (!edge.wording) return true;
@@ -46,14 +43,34 @@ export function* findRunningLines(
       );
     }),
   );
+  // A line that never has other text beside it is itself the body.
+  const besideBody = new Set(
+    steady
+      .filter((own, page) => own.length < lines[page].length)
+      .flatMap(own => own.map(({ frame }) => frame)),
+  );
+  return steady.map(own =>
+    own.filter(({ wording, frame }) => !wording || besideBody.has(frame)),
+  );
+}
 
-  return yield* mapInSteps(edges, (own, page) => {
-    const absent = around(steady, page, REACH).filter(
-      other => !steady[page].some(({ frame }) => frame === other.frame),
+function resembles(a: EdgeLine, b: EdgeLine): boolean {
+  const [words, others] = [a, b].map(({ wording }) => wording.split(' '));
+  const shared = words.filter(word => others.includes(word)).length;
+  return shared * 2 >= Math.max(words.length, others.length);
+}
+
+/** Adds lines that stand in for a running one, as on the one page where a header's figure was changed. */
+export const withStandIns = (
+  edges: EdgeLine[][],
+  running: EdgeLine[][],
+): Steps<EdgeLine[][]> =>
+  mapInSteps(edges, (own, page) => {
+    const absent = around(running, page, REACH).filter(
+      other => !running[page].some(({ frame }) => frame === other.frame),
     );
     const standsIn = (edge: EdgeLine): boolean =>
       edge.apart &&
       absent.some(other => areLevel(edge, other) && resembles(edge, other));
-    return own.filter(edge => steady[page].includes(edge) || standsIn(edge));
+    return own.filter(edge => running[page].includes(edge) || standsIn(edge));
   });
-}

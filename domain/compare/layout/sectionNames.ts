@@ -25,7 +25,10 @@ function frameOf({ wording, line }: EdgeLine, nearby: Line[][]): string | null {
     }
   }
   return count === 1 && HAS_WORD.test(longest)
-    ? header.replace(longest, '').trim()
+    ? (header.endsWith(longest)
+        ? wording.slice(0, -longest.length)
+        : wording.slice(longest.length)
+      ).trim()
     : null;
 }
 
@@ -51,7 +54,7 @@ export function* setFrames(lines: Line[][], edges: EdgeLine[][]): Steps {
       const frame = frames.get(edge.wording) ?? null;
       // A name that never varies is the paper's title or status, and is compared.
       const varies = frame !== null && names.get(frame) !== 1;
-      edge.frame = varies ? frame : edge.wording.toLowerCase();
+      edge.frame = varies ? frame : edge.wording;
     }
   });
 }

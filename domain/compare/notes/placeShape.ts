@@ -1,4 +1,4 @@
-import { wordBox, type Box } from '../../documents/pageText';
+import type { Box } from '../../documents/pageText';
 import {
   boundsOf,
   boxAt,
@@ -9,7 +9,7 @@ import {
   type Point,
 } from '../../reader/geometry';
 import type { Geometry } from '../../reader/records';
-import { indexesIn, type Side } from '../spans';
+import { indexesIn } from '../spans';
 import type { Counterparts } from './Counterparts';
 import type { Placement } from './placeHighlight';
 
@@ -64,8 +64,6 @@ export function placeShape(
   geometry: Geometry,
 ): Placement[] {
   const { pages, flows } = counterparts.comparison;
-  const boxOf = (side: Side, token: number): Box =>
-    wordBox(pages[side][flows[side].pages[token]], flows[side].words[token]);
   const size = pages.before[page];
   const bounds = boundsOf(geometry);
   const touches = ({ x, y }: Point, reach = TOUCHING): boolean =>
@@ -73,7 +71,7 @@ export function placeShape(
 
   const nearby = indexesIn(counterparts.tokensOf(page, 0, Infinity))
     .map(token => {
-      const box = boxOf('before', token);
+      const box = flows.before.boxAt(token);
       const gap = gapBetween(bounds, box, size);
       return { box, gap, later: counterparts.orCorrection(token) };
     })
@@ -91,7 +89,7 @@ export function placeShape(
   const stride = Math.ceil(marked.length / MOST_ANCHORS_TRIED);
   for (const { box, later } of marked.filter((_, at) => at % stride === 0)) {
     if (later === null) continue;
-    const to = boxOf('after', later);
+    const to = flows.after.boxAt(later);
     const target = flows.after.pages[later];
     const { width, height } = pages.after[target];
     const zoom = box.height > 0 ? to.height / box.height : 1;
@@ -112,7 +110,7 @@ export function placeShape(
         word.later !== null &&
         flows.after.pages[word.later] === target &&
         touches(
-          gapBetween(placedBounds, boxOf('after', word.later), size),
+          gapBetween(placedBounds, flows.after.boxAt(word.later), size),
           TOUCHING * Math.max(1, zoom),
         ),
     );

@@ -1,6 +1,6 @@
+import { wordBox, type Box, type PageText } from '../../documents/pageText';
 import { blanked } from '../layout/lines';
 import { indexesIn, type Span } from '../spans';
-import { isSpaceless } from './scripts';
 import { OPTIONAL_HYPHEN } from './spelling';
 import { PAGE_REFERENCE, type Vocabulary } from './Vocabulary';
 
@@ -13,7 +13,7 @@ export interface Place {
 const MAY_HAVE_LEADER = /[.·…] ?[.·…]| \. \d/;
 const LEADER =
   /[.·…](?:[.·…]| [.·…](?!\d)){3,}|…{2,}(?= ?\d+$)|(?: \.){1,3}(?= \d+$)/g;
-const SENTENCE_END = /(?:[^\d.]{2}|\d{3})[.!?;؟]["”)]?$|[。！？；]/;
+const SENTENCE_END = /(?:[^\d.]{2}|\d{3}|\d[a-z%])[.!?;؟]["”)]?$|[。！？；]/;
 const BETWEEN_LETTERS = /^[^\d!-@]-[^\d!-@£€¥]/;
 
 const COLUMNS = ['ids', 'keys', 'pages', 'words', 'endsParagraph'] as const;
@@ -33,7 +33,10 @@ export class Flow {
   private ids = new Int32Array(0);
   private endsInHyphen = false;
 
-  constructor(private readonly vocabulary: Vocabulary) {}
+  constructor(
+    private readonly source: PageText[],
+    private readonly vocabulary: Vocabulary,
+  ) {}
 
   addLine(text: string, page: number, firstWord: number): void {
     const { vocabulary } = this;
@@ -75,15 +78,12 @@ export class Flow {
     }
   }
 
-  textAt(index: number): string {
-    return this.vocabulary.texts[this.ids[index]];
+  boxAt(index: number): Box {
+    return wordBox(this.source[this.pages[index]], this.words[index]);
   }
 
-  /** The tokens as a person reads them, each with the space or line break that follows it. */
-  textOf(tokens: Span): string {
-    return indexesIn(tokens)
-      .map(index => this.textAt(index) + this.separatorAfter(index))
-      .join('');
+  textAt(index: number): string {
+    return this.vocabulary.texts[this.ids[index]];
   }
 
   /** The tokens with their line-end hyphens still marked. */
@@ -104,15 +104,6 @@ export class Flow {
 
   inSameWord(a: number, b: number): boolean {
     return this.words[a] === this.words[b] && this.pages[a] === this.pages[b];
-  }
-
-  private separatorAfter(index: number): string {
-    if (this.endsParagraph[index]) return '\n';
-    const spaceless = [index, index + 1].filter(at =>
-      isSpaceless(this.textAt(at)),
-    );
-    const needed = this.inSameWord(index, index + 1) ? 1 : 2;
-    return spaceless.length >= needed ? '' : ' ';
   }
 
   private add(id: number, page: number, word: number): void {

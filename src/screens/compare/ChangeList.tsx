@@ -1,5 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
+  useEffect,
+  useEffectEvent,
   useMemo,
   useRef,
   useState,
@@ -51,6 +53,11 @@ export function ChangeList({
     setCurrent(number);
     void list.current?.scrollToIndex({ index: headings[number] });
   }
+
+  const keepPlace = useEffectEvent(() => current !== null && goTo(current));
+  useEffect(() => {
+    keepPlace();
+  }, [oneColumn]);
 
   /** After scrolling by hand, "next" goes on from the change in view. */
   function followScroll(): void {

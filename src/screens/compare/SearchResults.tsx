@@ -9,7 +9,7 @@ import { useSearch } from '@hooks/useSearch';
 import { PaperRow } from '@screens/documents/PaperRow';
 import { mapLive } from '@utils/live';
 import { GrowingGroup } from './GrowingGroup';
-import { NoteRow } from './NoteRow';
+import { OwnNoteRow } from './OwnNoteRow';
 import { SearchGaps } from './SearchGaps';
 import { TextMatchCard } from './TextMatchCard';
 
@@ -40,10 +40,10 @@ export function SearchResults({
       notes: [
         <GrowingGroup key="notes" items={found.notes} first={4}>
           {({ note, paper: { id: documentId, title } }) => (
-            <NoteRow
+            <OwnNoteRow
               key={note.id}
               note={note}
-              title={t('compare.search.noteIn', { title, page: note.page })}
+              where={title}
               onPress={() =>
                 navigation.push('Viewer', {
                   documentId,

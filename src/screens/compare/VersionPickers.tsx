@@ -34,6 +34,9 @@ export function VersionPickers({
   const frame = useFieldStyles();
   const [choosing, setChoosing] = useState<Side | null>(null);
   const choices = { before: versions.slice(1), after: versions.slice(0, -1) };
+  const days = onBothSides(side =>
+    formatInstant(pair[side].uploadedAt, 'date'),
+  );
   const nameOf = ({ version, withdrawn }: Version): string =>
     t(withdrawn ? 'compare.withdrawnVersion' : 'compare.version', { version });
 
@@ -63,7 +66,10 @@ export function VersionPickers({
               <Stack grow gap="none">
                 <Text variant="title">{nameOf(pair[side])}</Text>
                 <Text variant="caption" color="secondary">
-                  {formatInstant(pair[side].uploadedAt, 'date')}
+                  {formatInstant(
+                    pair[side].uploadedAt,
+                    days.before === days.after ? 'dateTime' : 'date',
+                  )}
                 </Text>
               </Stack>
               <Icon glyph={ChevronDown} size={18} color="secondary" />

@@ -101,6 +101,33 @@ describe('headers, footers and page numbers', () => {
     }
   });
 
+  test('a header that names its section is no change after a reflow', async () => {
+    const names = ['Audit', 'Risk', 'Pay', 'Estates'];
+    const lines = names.flatMap((name, at) => [name, ...bodyOf(at, 40)]);
+    const [before, after] = [30, 22].map(linesPerPage => {
+      const sectionOn = (page: number) =>
+        names[Math.min(3, Math.floor((page * linesPerPage - 1) / 41))];
+      const header = (page: number) => `Alder ${sectionOn(page)}`;
+      return typeset(lines.join('\n'), { columns: 200, linesPerPage, header })
+        .pages;
+    });
+    expect(await changesBetween(before, after)).toEqual([]);
+  });
+
+  test.each([
+    ['Fee 100|Fee 100', 'Fee 100|Fee 200', ['100 → 200']],
+    ['Total,1|Net,2', 'Total,3|Net,4', ['1 → 3', '2 → 4']],
+    ['See page 1|See page 2', 'See page 1', ['See page 2 →']],
+  ])('the only lines of the pages %j are their body', async (a, b, changes) => {
+    const [before, after] = [a, b].map(paper =>
+      pagesOf(
+        paper.split('|').map(page => page.split(',')),
+        { footer: String },
+      ),
+    );
+    expect(await changesBetween(before, after)).toEqual(changes);
+  });
+
   test('a heading that happens to start every page is still body text', async () => {
     const lines = [1, 2, 3, 4].flatMap(page => ['Resolved', ...bodyOf(page)]);
     const [before, after] = [30, 23].map(

@@ -34,7 +34,7 @@ test('edits to one sentence are one change, which opens where it shows', async (
   });
   expect(whereToOpen(flows, changes[2])).toEqual({
     side: 'before',
-    page: flows.before.pages.at(-1)! + 1,
+    page: 5,
     find: 'No dividend due.',
   });
 });
