@@ -41,7 +41,12 @@ export function useFetched<Data>(
     if (data !== undefined)
       return { status: 'ready', data, error: null, retry };
     const failure = online ? 'error' : 'offline';
-    return { status: error ? failure : 'loading', data: undefined, error, retry };
+    return {
+      status: error ? failure : 'loading',
+      data: undefined,
+      error,
+      retry,
+    };
   }, [data, error, online, refetch]);
 
   const onContact = useEffectEvent(() => error && fetched.retry());

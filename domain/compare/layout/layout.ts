@@ -2,7 +2,13 @@ import type { PageText } from '../../documents/pageText';
 import { mapInSteps, type Steps } from '../slices';
 import { onBothSides, SIDES, type Both } from '../spans';
 import { findContentsEntries } from './contents';
-import { areLevel, edgeLinesOf, linesOf, type EdgeLine, type Line } from './lines';
+import {
+  areLevel,
+  edgeLinesOf,
+  linesOf,
+  type EdgeLine,
+  type Line,
+} from './lines';
 import { blankPageNumbers } from './pageNumbers';
 import { findRunningLines, withStandIns } from './runningLines';
 import { setFrames } from './sectionNames';
