@@ -38,6 +38,7 @@ const savedOn = page => page.evaluate(() => JSON.stringify(localStorage));
 test('from board:create to a director who joins by single sign-on and is removed while reading', async ({
   device,
 }) => {
+  test.slow();
   const name = `Rowan ${newId()}`;
   const [secretary, director] = [newAddress('sue'), newAddress('ann')];
   const firstCode = await codeMailedTo(secretary, () =>

@@ -47,7 +47,7 @@ export function SignInFrame({
         ]}
       >
         <Stack padding="page" gap="lg" style={styles.column}>
-          <Stack align="center">
+          <Stack>
             <View style={styles.plate}>
               {icon ? (
                 <Icon glyph={icon} size={40} color="navy" />
@@ -102,6 +102,7 @@ const useStyles = themedStyles(colors => ({
   plate: {
     width: 84,
     height: 84,
+    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corners.panel,
