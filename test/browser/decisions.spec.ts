@@ -7,7 +7,7 @@ import {
   tap,
   test,
 } from '../support/browser';
-import { vote } from '../support/decisions';
+import { recuse, vote } from '../support/decisions';
 import { publishPaper } from '../support/documents';
 import {
   addAgendaItem,
@@ -105,7 +105,7 @@ test('a meeting takes its roll call, a director steps aside, and a show of hands
   const third = await board.seat(await newPerson('Théo Third'));
   const { paper } = await publishPaper(board, { title: 'Tender report' });
   const meeting = await scheduleMeeting(board, { title: 'March board' });
-  await addAgendaItem(board, meeting, {
+  const item = await addAgendaItem(board, meeting, {
     title: 'Crane tender',
     documentIds: [paper.id],
   });
@@ -153,6 +153,11 @@ test('a meeting takes its roll call, a director steps aside, and a show of hands
   await expect(shown(director, 'Closed to you by a recusal')).toBeVisible();
   await expect(shown(director, /so you cannot vote on it/)).toBeVisible();
   await expect(shown(secretary, 'Birch Cranes: Shareholder')).toBeVisible();
+
+  await recuse(board, board.admin, item.id);
+  await expect(
+    shown(secretary, /you can still open every document/),
+  ).toBeVisible();
 
   await tap(secretary, 'Show of hands');
   await option(secretary, third.fullName, 'Abstain').click();

@@ -1,5 +1,10 @@
 import * as contracts from '@domain/decisions/contracts';
-import { carryAgendaItem, deleteAgendaItem } from '@domain/meetings/contracts';
+import {
+  carryAgendaItem,
+  deleteAgendaItem,
+  editMeeting,
+} from '@domain/meetings/contracts';
+import { toWallTime } from '@domain/time';
 import { decisionsLifecycle } from '../../functions/src/decisions/lifecycle';
 import {
   addInterest,
@@ -21,6 +26,7 @@ import {
   setAgendaStatus,
   startMeeting,
 } from '../support/meetings';
+import { writeMinutes } from '../support/minutes';
 import { database, newBoard, newPerson } from '../support/world';
 
 const declare = (person, subjectId, fields = {}) =>
@@ -144,7 +150,7 @@ test('opening fixes the attached versions, and a reissue takes the newest and ke
   ).toMatchObject({ recused: true });
 });
 
-test('a finished meeting’s roll call keeps the voters of its day', async () => {
+test('a finished meeting’s roll call keeps the voters of its day, and approved minutes lock it', async () => {
   const meeting = await startMeeting(board, await scheduleMeeting(board));
   await expect(
     markPresence(board, meeting.id, [{ id: 'marcus' }]),
@@ -157,6 +163,42 @@ test('a finished meeting’s roll call keeps the voters of its day', async () =>
     presence: { [member.id]: 'present', [third.id]: 'remote' },
     voterIds: expect.arrayContaining([member.id, auditor.id, third.id]),
   });
+
+  const item = await addAgendaItem(board, meeting);
+  await writeMinutes(admin.identity, meeting.id, 'approved');
+  await expect(markPresence(board, meeting.id, [auditor])).rejects.toThrow(
+    'minutes are approved',
+  );
+  await expect(recuse(board, member, item.id)).rejects.toThrow(
+    'minutes are approved',
+  );
+});
+
+test('a resolution is hidden from a guest who is taken off its meeting', async () => {
+  const meeting = await startMeeting(
+    board,
+    await scheduleMeeting(board, {
+      committeeId: board.auditId,
+      guestUserIds: [member.id],
+    }),
+  );
+  const item = await addAgendaItem(board, meeting);
+  await markPresence(board, meeting.id, [auditor, member]);
+  const id = await openResolution(board, { agendaItemId: item.id });
+  expect(await member.statusOf(`resolutions/${id}`)).toBe(200);
+  await expect(vote(member, id, 'for')).rejects.toThrow(
+    'not one of the voters',
+  );
+
+  await admin.call(editMeeting, {
+    ...meeting,
+    meetingId: meeting.id,
+    start: toWallTime(meeting.startAt, meeting.timeZone),
+    end: toWallTime(meeting.endAt, meeting.timeZone),
+    attendeeIds: [auditor.id],
+    guestUserIds: [],
+  });
+  expect(await member.statusOf(`resolutions/${id}`)).toBe(403);
 });
 
 test('a deferred item takes its drafts and recusals to the next meeting, and deleting it takes them away', async () => {
