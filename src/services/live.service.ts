@@ -110,6 +110,18 @@ export function createLiveData({
     if (watches.get(id) === watch) watches.delete(id);
   }
 
+  /** A list's lingering shorter page would overwrite the longer one. */
+  function closeRivalsOf(current: Watch): void {
+    for (const [id, watch] of watches) {
+      if (
+        watch !== current &&
+        watch.key === current.key &&
+        watch.watchers.size === 0
+      )
+        close(id, watch);
+    }
+  }
+
   const inScope = (scope: string): [string, Watch][] =>
     [...watches].filter(([, { key }]) => key.startsWith(`${scope}/`));
 
@@ -126,6 +138,7 @@ export function createLiveData({
         stop: () => undefined,
       };
       watches.set(id, watch);
+      closeRivalsOf(watch);
       clearTimeout(watch.closing);
       watch.watchers.add(onFailedChange);
       if (watch.failed) start(watch);

@@ -1,6 +1,8 @@
 import {
   collection,
+  disableNetwork,
   doc,
+  enableNetwork,
   getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
@@ -65,6 +67,8 @@ export interface Records {
   ): Promise<void>;
   remove(name: CollectionName, id: string, parentId?: string): Promise<void>;
   refreshToken(): Promise<void>;
+  /** On phones the SDK does not notice that the network is back, and may wait a minute to try it. */
+  reconnect(): Promise<unknown>;
 }
 
 const toRecord = <Item extends StoredRecord>(
@@ -150,6 +154,8 @@ export function createRecords(
 
   return {
     refreshToken,
+    reconnect: () =>
+      Promise.all([disableNetwork(firestore), enableNetwork(firestore)]),
     listen(source, onData, onError) {
       const options = { includeMetadataChanges: true };
       const next = (snapshot: DocumentSnapshot | QuerySnapshot): void => {

@@ -93,6 +93,8 @@ function createServices(platform: Platform): Services {
   }
 
   platform.watchConnection(online => {
+    if (online && !store.getState().device.online)
+      records.reconnect().catch(report);
     store.dispatch(connectionChanged(online));
     if (!online) return;
     live.retryFailed();

@@ -79,7 +79,12 @@ export function startSession({
       if (stopped || latest !== all) return;
       let complete = false;
       if (token) {
-        const claimed = (token.claims.boards as string[] | undefined) ?? [];
+        // A claim that lags is no reason to purge a board that is already in use.
+        const inUse = store.getState().session.memberships ?? [];
+        const claimed = [
+          ...((token.claims.boards as string[] | undefined) ?? []),
+          ...inUse.map(({ boardId }) => boardId),
+        ];
         const active = all.filter(({ status }) => status === 'active');
         const valid = active.filter(membership =>
           isSignInValid(membership, Number(token.claims.auth_time)),
