@@ -9,11 +9,14 @@ export const comingFrom = (now: Instant): Instant =>
   Math.floor(now / HOUR) * HOUR - OVERRUN;
 
 /** The meeting that started last if one is under way, and otherwise the soonest. */
-export function nextMeeting<Item extends Pick<Meeting, 'startAt'>>(
+export function nextMeeting<Item extends Pick<Meeting, 'startAt' | 'endAt'>>(
   meetings: Item[],
   now: Instant,
 ): Item | null {
-  const inOrder = [...meetings].sort((a, b) => a.startAt - b.startAt);
+  // A list that was saved for offline use may be days old.
+  const inOrder = meetings
+    .filter(({ endAt }) => endAt > comingFrom(now))
+    .sort((a, b) => a.startAt - b.startAt);
   return (
     inOrder.filter(({ startAt }) => startAt <= now).pop() ?? inOrder[0] ?? null
   );

@@ -1,7 +1,14 @@
 import { z } from 'zod';
-import { day, optionalText, orBlank, TEXT_LIMITS, wallTime } from '../fields';
+import {
+  day,
+  instantOf,
+  optionalText,
+  orBlank,
+  TEXT_LIMITS,
+  wallTime,
+} from '../fields';
 import { t } from '../text';
-import { placeOf, toInstant, toWallTime, type Instant } from '../time';
+import { toWallTime, type Instant } from '../time';
 import { TRAVEL_MODES, type Arrangements } from './records';
 
 export const NO_TRAVEL_NEEDED: Arrangements = {
@@ -21,19 +28,10 @@ export type TravelValues = Partial<
   Record<Exclude<keyof Arrangements, 'notNeeded'>, string | null>
 >;
 
-const instantIn = (
-  zone: string,
-): z.ZodType<Instant | null, string | null | undefined> =>
-  orBlank(
-    wallTime
-      .transform(wall => toInstant(wall, zone))
-      .pipe(z.number(t('validation.skippedTime', { zone: placeOf(zone) }))),
-  );
-
 const inOrder = <Value extends string | number>(
   first: Value | null,
   second: Value | null,
-): boolean => first === null || second === null || !(first > second);
+): boolean => first === null || second === null || first <= second;
 
 /** Times are typed as the clocks at the meeting show them. */
 export const travelForm = (
@@ -41,8 +39,8 @@ export const travelForm = (
 ): z.ZodType<Arrangements, TravelValues> =>
   z
     .object({
-      arriveAt: instantIn(zone),
-      departAt: instantIn(zone),
+      arriveAt: orBlank(wallTime),
+      departAt: orBlank(wallTime),
       mode: z.enum(TRAVEL_MODES, t('travel.errors.mode')),
       carrier: optionalText(TEXT_LIMITS.name),
       bookingRef: optionalText(TEXT_LIMITS.name),
@@ -51,6 +49,18 @@ export const travelForm = (
       checkOut: orBlank(day),
       notes: optionalText(TEXT_LIMITS.paragraph),
     })
+    .transform((typed, context) => {
+      const instant = (field: 'arriveAt' | 'departAt'): Instant | null =>
+        typed[field] === null
+          ? null
+          : instantOf(typed[field], zone, field, context);
+      return {
+        ...typed,
+        notNeeded: false,
+        arriveAt: instant('arriveAt'),
+        departAt: instant('departAt'),
+      };
+    })
     .refine(plan => inOrder(plan.arriveAt, plan.departAt), {
       path: ['departAt'],
       error: t('travel.errors.departsFirst'),
@@ -58,8 +68,7 @@ export const travelForm = (
     .refine(plan => inOrder(plan.checkIn, plan.checkOut), {
       path: ['checkOut'],
       error: t('travel.errors.checksOutFirst'),
-    })
-    .transform(plan => ({ ...plan, notNeeded: false }));
+    });
 
 export function travelValuesOf(plan: Arrangements, zone: string): TravelValues {
   const wall = (instant: Instant | null): string =>

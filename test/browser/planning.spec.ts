@@ -30,6 +30,7 @@ test('acceptance 4: a yes with no plan is flagged, until a plan whose hotel date
     device(board.member, { timezoneId: 'Pacific/Auckland' }),
   ]);
 
+  await expect(shown(admin, '2 of 3 steps done')).toBeVisible();
   await admin.getByTestId('next-meeting').click();
   await tap(admin, /^Travel roster/);
   const traveller = admin.getByTestId(`traveller-${board.member.id}`);

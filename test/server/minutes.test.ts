@@ -1,5 +1,6 @@
 import { database, newBoard, newPerson } from '../support/world';
 import { setPaperAccess } from '@domain/documents/contracts';
+import { deleteAgendaItem } from '@domain/meetings/contracts';
 import {
   approveMinutes,
   checkMinutes,
@@ -21,7 +22,6 @@ import {
   scheduleMeeting,
 } from '../support/meetings';
 import { filedPapers, textOfPdf, writeMinutes } from '../support/minutes';
-import { deleteAgendaItem } from '@domain/meetings/contracts';
 
 let board, admin, member, auditor, leader;
 beforeAll(async () => {
@@ -257,6 +257,7 @@ test('names print properly and outlive a data deletion; a character that the fon
   await markPresence(board, meetingId, people);
   await newActionItem(board, { meetingId, ownerUserId: people[0].id });
   await writeMinutes(admin.identity, meetingId, 'circulated');
+  await board.seat(people[0], { status: 'removed' });
   const parts = await database.list('minuteParts', {
     where: [['meetingId', '==', meetingId]],
   });
@@ -270,7 +271,6 @@ test('names print properly and outlive a data deletion; a character that the fon
   const { unprintable } = await admin.call(checkMinutes, { meetingId });
   await admin.call(approveMinutes, { meetingId, revision, unprintable });
 
-  await board.seat(people[0], { status: 'removed' });
   await Promise.all(
     lifecycles.map(({ eraseUser }) => eraseUser?.(people[0].id)),
   );

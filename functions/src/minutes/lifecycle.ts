@@ -4,12 +4,12 @@ import { refreshParts } from './parts';
 /** Drafts hold ids and no names, and approved minutes keep theirs, so a data deletion has nothing to erase. */
 export const minutesLifecycle: Lifecycle = {
   async membershipsChanged(work, boardId) {
-    const unapproved = await work.list('minutes', {
+    const circulated = await work.list('minutes', {
       where: [
         ['boardId', '==', boardId],
-        ['status', 'in', ['draft', 'circulated']],
+        ['status', '==', 'circulated'],
       ],
     });
-    await Promise.all(unapproved.map(minutes => refreshParts(work, minutes)));
+    await Promise.all(circulated.map(minutes => refreshParts(work, minutes)));
   },
 };

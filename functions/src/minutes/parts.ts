@@ -29,9 +29,38 @@ const blankPart = (
   readers: null,
 });
 
+/** An action stays under its agenda item when that is deleted, and with its owner when they leave. */
+function actionsUnder(
+  key: string,
+  actionItems: ActionItem[],
+  parts: MinutesPart[],
+): MinutesPart['actions'] {
+  const minuted = parts.flatMap(part =>
+    part.actions.map(action => ({ ...action, key: part.key })),
+  );
+  return actionItems
+    .flatMap(({ id, agendaItemId, status, title, ownerUserId, dueDate }) => {
+      const before = minuted.find(action => action.id === id);
+      return status !== 'cancelled' &&
+        (agendaItemId ?? before?.key ?? CLOSING) === key
+        ? [
+            {
+              id,
+              title,
+              dueDate,
+              ownerUserId: ownerUserId ?? before?.ownerUserId ?? null,
+            },
+          ]
+        : [];
+    })
+    .sort(
+      (a, b) => a.dueDate.localeCompare(b.dueDate) || a.id.localeCompare(b.id),
+    );
+}
+
 /**
  * Gives every agenda item its part, with its present readers and actions. The part of
- * a deleted item keeps the readers and actions that it had.
+ * a deleted item keeps the readers that it had.
  */
 export async function refreshParts(
   work: Work,
@@ -66,24 +95,6 @@ export async function refreshParts(
     };
   }
 
-  const keyOf = ({ id, agendaItemId }: ActionItem): string =>
-    agendaItemId ??
-    stored.find(part => part.actions.some(action => action.id === id))?.key ??
-    CLOSING;
-  const actionsUnder = (key: string): MinutesPart['actions'] =>
-    actionItems
-      .filter(action => action.status !== 'cancelled' && keyOf(action) === key)
-      .sort(
-        (a, b) =>
-          a.dueDate.localeCompare(b.dueDate) || a.id.localeCompare(b.id),
-      )
-      .map(({ id, title, ownerUserId, dueDate }) => ({
-        id,
-        title,
-        ownerUserId,
-        dueDate,
-      }));
-
   const partKeys = [
     ...new Set([
       OPENING,
@@ -98,7 +109,7 @@ export async function refreshParts(
       return {
         ...(stored.find(part => part.key === key) ?? blankPart(minutes, key)),
         ...(item && (await followItem(item))),
-        actions: actionsUnder(key),
+        actions: actionsUnder(key, actionItems, stored),
       };
     }),
   );

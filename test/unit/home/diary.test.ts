@@ -76,7 +76,7 @@ test.each([
   ['soon', [meeting('later', 30, 32), meeting('soon', 5, 6)]],
   ['running', [meeting('running', -1, 1), meeting('soon', 5, 6)]],
   ['running', [meeting('neverEnded', -5, -3), meeting('running', -1, 1)]],
-  [undefined, []],
+  [undefined, [meeting('lastWeek', -170, -168)]],
 ])('the next meeting is %s', (id, meetings) => {
   expect(nextMeeting(meetings, now)?.id).toBe(id);
 });

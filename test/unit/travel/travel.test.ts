@@ -74,7 +74,7 @@ describe('the form', () => {
       'Choose a date and a time.',
     ],
     [
-      { arriveAt: '2027-03-14T02:30' },
+      { arriveAt: '2027-03-14T02:30', departAt: '2027-03-15T09:00' },
       'arriveAt',
       'does not exist in New York',
     ],
