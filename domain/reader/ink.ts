@@ -16,7 +16,7 @@ import {
 import type { Annotation, Stroke } from './records';
 
 /** In points on the screen, whatever the zoom. */
-export const PEN_WIDTH = 2.4;
+export const PEN_WIDTH = 2;
 const ERASER_RADIUS = 12;
 const SMALLEST_STEP = 1;
 const SAME_DRAWING_WITHIN = 48;

@@ -50,10 +50,15 @@ export function marksOf(annotations: Annotation[]): Mark[] {
   });
 }
 
-/** Where a mark's pin stands: a note's own place, or else its top right corner. */
+const IN_THE_MARGIN = { x: 0.035, belowTop: 0.008 };
+
+/** Where a mark's pin stands: a note's own place, or else the margin, where it hides no words. */
 export function pinOf(geometry: Geometry): Point {
-  const { x, y, width } = boundsOf(geometry);
-  return { x: x + width, y };
+  if (geometry.kind === 'note') return geometry;
+  return {
+    x: IN_THE_MARGIN.x,
+    y: boundsOf(geometry).y + IN_THE_MARGIN.belowTop,
+  };
 }
 
 function distanceTo(geometry: Geometry, point: Point, size: PageSize): number {
@@ -84,4 +89,17 @@ export function annotationAt(
     .filter(({ distance }) => distance <= FINGER_RADIUS)
     .sort((a, b) => a.layer - b.layer || a.distance - b.distance);
   return nearest?.annotation ?? null;
+}
+
+/** The first of some annotations that are in page order, each page's from the top down. */
+export function firstInReadingOrder(
+  annotations: Annotation[],
+  count: number,
+): Annotation[] {
+  const lastPage = annotations[count - 1]?.page ?? Infinity;
+  return marksOf(annotations.filter(({ page }) => page <= lastPage))
+    .map(({ annotation, geometry }) => ({ annotation, top: pinOf(geometry).y }))
+    .sort((a, b) => a.annotation.page - b.annotation.page || a.top - b.top)
+    .slice(0, count)
+    .map(({ annotation }) => annotation);
 }

@@ -54,6 +54,7 @@ export const reader = {
     undo: 'Undo',
     redo: 'Redo',
     color: 'Colour',
+    captions: { highlight: 'Highlight', note: 'Note', ink: 'Draw' },
     hints: {
       highlight: 'Drag across the words',
       note: 'Tap where the note belongs',

@@ -14,13 +14,14 @@ export function useReadingLog(
   paper: Paper,
   version: Version,
   page: number | null,
+  paused: boolean,
 ): void {
   const services = useServices();
   const { userId } = useMembership();
   const mark = useReadMark(paper.id).data ?? null;
   const events = useViewEvents(paper.id, 'mine').data ?? [];
   const focused = useIsFocused();
-  const reading = useInForeground() && focused;
+  const reading = useInForeground() && focused && !paused;
   const sitting = useRef<Sitting | null>(null);
 
   const start = useEffectEvent(() => startSitting(services, version, userId));

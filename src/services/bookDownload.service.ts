@@ -3,7 +3,7 @@ import { FileStoreError } from '@domain/FileStoreError';
 import type { TransferOptions } from '@typings/files';
 import { bytesOf } from '@utils/bytesOf';
 import { findPaperFile, openPaperFile } from './paperFiles.service';
-import { isTextSaved, saveText } from './paperText.service';
+import { isTextSaved, savedTextIds, saveText } from './paperText.service';
 import type { Services } from './services';
 
 /** The rest of a paper's share of the progress bar is its text. */
@@ -14,11 +14,11 @@ export async function findUnsaved(
   services: Services,
   versions: Version[],
 ): Promise<string[]> {
+  if (versions.length === 0) return [];
+  const withText = await savedTextIds(services, versions[0].boardId, versions);
   const saved = await Promise.all(
     versions.map(
-      async version =>
-        (await findPaperFile(services, version)) &&
-        isTextSaved(services, version),
+      version => withText.has(version.id) && findPaperFile(services, version),
     ),
   );
   return versions.filter((_, index) => !saved[index]).map(({ id }) => id);

@@ -10,7 +10,7 @@ export const markColors: Record<MarkColor, { marker: string; ink: string }> = {
 };
 
 export const markOpacity = {
-  marker: 0.38,
+  marker: 0.34,
   found: 0.3,
-  watermark: 0.08,
+  watermark: 0.07,
 } as const;

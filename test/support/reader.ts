@@ -36,7 +36,7 @@ export async function expectPage(page: Page, name: string | RegExp) {
   await expect(leaf(page)).toHaveAccessibleName(name);
   await expect(leaf(page)).toHaveAttribute('aria-busy', 'false');
   await expect
-    .poll(async () => (await leaf(page).locator('..').boundingBox()).x)
+    .poll(async () => (await leaf(page).locator('..').boundingBox())?.x)
     .toBe(0);
 }
 
@@ -62,6 +62,7 @@ export const chooseTool = (page: Page, name: string) =>
 /** Presses at the first of these page coordinates, and lifts at the last. */
 export async function touch(page: Page, ...points: { x: number; y: number }[]) {
   const box = await leaf(page).boundingBox();
+  if (!box) throw new Error('No page is shown');
   const [first, ...rest] = points.map(
     ({ x, y }) => [box.x + x * box.width, box.y + y * box.height] as const,
   );
@@ -69,4 +70,12 @@ export async function touch(page: Page, ...points: { x: number; y: number }[]) {
   await page.mouse.down();
   for (const point of rest) await page.mouse.move(...point, { steps: 6 });
   await page.mouse.up();
+}
+
+export async function addNote(page: Page, text: string) {
+  await chooseTool(page, 'Add a note');
+  await touch(page, { x: 0.5, y: 0.5 });
+  await page.getByRole('textbox', { name: 'Your note' }).fill(text);
+  await tap(page, 'Save');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 }

@@ -8,6 +8,7 @@ import { StateMessage } from '@components/common/StateMessage';
 import { Segments } from '@components/inputs/Segments';
 import { Sheet } from '@components/modals/Sheet';
 import { newAnnotation } from '@domain/reader/annotations';
+import { firstInReadingOrder } from '@domain/reader/marks';
 import type { Annotation } from '@domain/reader/records';
 import type { VersionNotes } from '@hooks/useAnnotations';
 import { useUnsent } from '@hooks/useOutbox';
@@ -79,7 +80,7 @@ export function NotesSheet({
           count: groups[value].length,
         }))}
       />
-      {listed.slice(0, shown).map(note => (
+      {firstInReadingOrder(listed, shown).map(note => (
         <NoteRow
           key={note.id}
           annotation={note}

@@ -11,7 +11,7 @@ import { useColors } from '@theme/ThemeProvider';
 const BUBBLE =
   'M-6-9h12a4 4 0 0 1 4 4v7a4 4 0 0 1-4 4h-6l-5 4.5v-4.5h-1a4 4 0 0 1-4-4v-7a4 4 0 0 1 4-4zM-5-3.7h10M-5 0.7h6';
 const BUBBLE_RADIUS = 11;
-const SMALL_PIN = 0.65;
+const SMALL_PIN = 0.8;
 
 export function outlineOf(boxes: Box[], { width, height }: PageSize): string {
   return boxes
@@ -74,15 +74,13 @@ export function Pin({
   const { x, y } = pinOf(geometry);
   const shrink = (geometry.kind === 'note' ? 1 : SMALL_PIN) / scale;
   const radius = BUBBLE_RADIUS * shrink;
-  // Beside a highlight's last word, and not on it.
-  const aside = geometry.kind === 'note' ? 0 : radius * 0.7;
   const within = (offset: number, length: number): number =>
     Math.min(Math.max(offset, radius), length - radius);
   return (
     <Path
       testID="pin"
       d={BUBBLE}
-      transform={`translate(${within(x * size.width + aside, size.width)} ${within(y * size.height - aside, size.height)}) scale(${shrink})`}
+      transform={`translate(${within(x * size.width, size.width)} ${within(y * size.height, size.height)}) scale(${shrink})`}
       fill={mine ? markColors[annotation.color].marker : colors.navy}
       stroke={mine ? colors.navy : colors.white}
       strokeWidth={1.4}

@@ -33,11 +33,11 @@ const TOOLS = [
   ['ink', PenLine],
 ] as const;
 const ZOOM_STEP = 1.5;
-const ONE_ROW_FROM = 600;
+const ONE_ROW_FROM = 620;
 
 /** How much of a stage this wide the tray covers. */
 export const trayHeight = (stageWidth: number): number =>
-  (stageWidth < ONE_ROW_FROM ? 2 : 1) * sizes.touch + 2 * space.xs + space.md;
+  (stageWidth < ONE_ROW_FROM ? 2 : 1) * sizes.touch + space.lg;
 
 export type ToolTrayProps = {
   place: ReadingPlace;
@@ -117,18 +117,19 @@ export function ToolTray({
           <Pager place={place} onAskPage={onAskPage} />
         </View>
         {oneRow && <View style={styles.divider} />}
-        <Inline gap="none" justify="space-between">
+        <Inline gap="none" style={oneRow && styles.toolsInRow}>
           {TOOLS.map(([tool, icon]) => (
             <ToolButton
               key={tool}
               icon={icon}
               label={t(`reader.tools.${tool}`)}
+              caption={t(`reader.tools.captions.${tool}`)}
               on={chosen === tool}
               onPress={() => marking.chooseTool(chosen === tool ? null : tool)}
             />
           ))}
-          <IconButton
-            variant="bareOnNavy"
+          <ToolButton
+            caption={t('reader.notes.open')}
             icon={NotebookText}
             label={t('reader.notes.open')}
             onPress={onListNotes}
@@ -166,14 +167,14 @@ const useStyles = themedStyles(colors => ({
   tray: {
     width: '100%',
     maxWidth: sizes.content,
-    paddingVertical: space.xs,
-    paddingHorizontal: space.sm,
+    padding: space.xs,
     borderRadius: corners.panel,
     backgroundColor: colors.navy,
     boxShadow: elevation.floating,
   },
   oneRow: { flexDirection: 'row', alignItems: 'center' },
   grow: { flex: 1 },
+  toolsInRow: { width: '52%' },
   options: {
     paddingHorizontal: space.xs,
     borderRadius: corners.round,

@@ -31,6 +31,8 @@ export type DeskProps = {
   hits: { page: number; boxes: Box[]; current: boolean }[];
   /** The last jump from the list of notes. */
   sought: { annotation: Annotation } | null;
+  /** Ends the sitting, which brings the reader's progress up to date. */
+  paused: boolean;
   onOpen(sheet: OpenSheet): void;
 };
 
@@ -42,6 +44,7 @@ export function Desk({
   editor,
   hits,
   sought,
+  paused,
   onOpen,
 }: DeskProps): ReactElement {
   const { t } = useTranslation();
@@ -60,7 +63,7 @@ export function Desk({
     onOpen,
     onTapBlank: () => setTrayHidden(!trayHidden),
   });
-  useReadingLog(paper, version, shownKey === key ? page : null);
+  useReadingLog(paper, version, shownKey === key ? page : null, paused);
   useKeptText(shownKey.startsWith(version.id) ? version : null);
 
   // Once a tool is in hand, a version that arrives must not replace the page under it.

@@ -113,6 +113,7 @@ export function OpenPaper({ place, book, find }: OpenPaperProps): ReactElement {
             editor={editor}
             hits={finding ? hits : NO_HITS}
             sought={sought}
+            paused={sheet === 'contents'}
             onOpen={setSheet}
           />
         )}

@@ -1,5 +1,5 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Inline } from '@components/common/Layout';
 import { Tag } from '@components/common/Tag';
@@ -14,6 +14,21 @@ import { themedStyles } from '@theme/ThemeProvider';
 
 /** A note that is sent sooner than this was never worth a warning. */
 const USUAL_DELAY = 5000;
+const HINT_STAYS = 4000;
+
+function Hint({ text }: { text: string }): ReactElement | null {
+  const styles = useStyles();
+  const [shown, setShown] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setShown(false), HINT_STAYS);
+    return () => clearTimeout(timer);
+  }, []);
+  return shown ? (
+    <Text variant="caption" color="onNavy" style={styles.hint}>
+      {text}
+    </Text>
+  ) : null;
+}
 
 export type StageTagsProps = { documentId: string; hint: string | null };
 
@@ -30,11 +45,7 @@ export function StageTags({ documentId, hint }: StageTagsProps): ReactElement {
   );
   return (
     <Inline wrap justify="center" role="status" style={styles.head}>
-      {hint ? (
-        <Text variant="caption" color="onNavy" style={styles.hint}>
-          {hint}
-        </Text>
-      ) : null}
+      {hint ? <Hint key={hint} text={hint} /> : null}
       {unsent.length > 0 && (
         <Tag
           icon={CloudUpload}
