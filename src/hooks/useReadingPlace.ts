@@ -100,14 +100,16 @@ export function useReadingPlace(
     };
   }
 
+  // A mark that cannot be had is no reason to keep the paper shut, nor to shut one that is being read.
+  const opening = wanted === start || wanted.page === undefined;
+  const awaitsMark = opening && readMark.status === 'loading';
   return {
     paper,
-    // A mark that cannot be had is no reason to keep the paper shut.
     place: mapLive(
       allLive({
         paper,
         versions,
-        ...(readMark.status === 'loading' && { readMark }),
+        ...(awaitsMark && { readMark }),
       }),
       found => found.paper && placeIn(found.paper, found.versions),
     ),

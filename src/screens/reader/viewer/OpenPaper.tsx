@@ -57,6 +57,12 @@ export function OpenPaper({ place, book, find }: OpenPaperProps): ReactElement {
     if (room.current) setRoom(room.current.getBoundingClientRect());
   }, []);
 
+  function open(next: OpenSheet): void {
+    // A version that arrives must not replace the one that a note is being written on.
+    if (next) goToPage(page);
+    setSheet(next);
+  }
+
   return (
     <Page
       title={paper.title}
@@ -114,7 +120,7 @@ export function OpenPaper({ place, book, find }: OpenPaperProps): ReactElement {
             hits={finding ? hits : NO_HITS}
             sought={sought}
             paused={sheet === 'contents'}
-            onOpen={setSheet}
+            onOpen={open}
           />
         )}
       </View>
@@ -124,7 +130,7 @@ export function OpenPaper({ place, book, find }: OpenPaperProps): ReactElement {
         book={book}
         notes={notes}
         editor={editor}
-        onOpen={setSheet}
+        onOpen={open}
         onSeek={annotation => setSought({ annotation })}
       />
     </Page>
