@@ -129,7 +129,7 @@ const READING: SampleReading[] = [
   {
     title: TITLES.quayCase,
     version: 1,
-    pagesRead: { alasdair: ALL, priya: 3, hugh: ALL, wei: 2 },
+    pagesRead: { alasdair: ALL, priya: 3, hugh: ALL },
     notes: [],
   },
   {

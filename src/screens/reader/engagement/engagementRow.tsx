@@ -1,6 +1,8 @@
 import type { RowProps } from '@components/common/Row';
+import { Stack } from '@components/common/Layout';
 import { Meter } from '@components/common/Meter';
 import { Tag } from '@components/common/Tag';
+import { Text } from '@components/common/Text';
 import type { Engagement } from '@domain/reader/engagement';
 import { pageRanges } from '@domain/reader/reading';
 import { t } from '@domain/text';
@@ -10,7 +12,7 @@ import { formatInstant } from '@domain/time';
 export function engagementRow(
   { reading, readEarlier }: Engagement,
   pageCount: number,
-): Pick<RowProps, 'detail' | 'tag' | 'children'> {
+): Pick<RowProps, 'tag' | 'children'> {
   if (!reading)
     return {
       tag: readEarlier ? (
@@ -23,12 +25,26 @@ export function engagementRow(
   const label = t('reader.percentRead', { percent });
   return {
     tag: <Tag tone={percent === 100 ? 'green' : 'navy'} label={label} />,
-    detail: [
-      t('reader.engagement.lastOpened', {
-        time: formatInstant(lastOpenedAt, 'dateTime'),
-      }),
-      `${t('reader.engagement.pagesViewed', { count: pages.length, ranges: pageRanges(pages), pageCount })} · ${t('reader.engagement.minutes', { count: Math.max(1, Math.round(secondsSpent / 60)) })}`,
-    ],
-    children: <Meter fraction={percent / 100} label={label} tone="green" />,
+    children: (
+      <Stack gap="xs">
+        <Meter fraction={percent / 100} label={label} tone="green" />
+        <Text variant="detail" color="secondary">
+          {t('reader.engagement.pagesViewed', {
+            count: pages.length,
+            ranges: pageRanges(pages),
+            pageCount,
+          })}{' '}
+          ·{' '}
+          {t('reader.engagement.minutes', {
+            count: Math.max(1, Math.round(secondsSpent / 60)),
+          })}
+        </Text>
+        <Text variant="detail" color="secondary">
+          {t('reader.engagement.lastOpened', {
+            time: formatInstant(lastOpenedAt, 'dateTime'),
+          })}
+        </Text>
+      </Stack>
+    ),
   };
 }

@@ -39,6 +39,7 @@ export function useMoveGestures(
   const drag = usePanGesture({
     minPointers: fingers,
     averageTouches: true,
+    enableTrackpadTwoFingerGesture: true,
     onActivate: () => purpose.set('unknown'),
     onUpdate: ({
       translationX,

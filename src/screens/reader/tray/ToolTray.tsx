@@ -167,7 +167,9 @@ const useStyles = themedStyles(colors => ({
   tray: {
     width: '100%',
     maxWidth: sizes.content,
-    padding: space.xs,
+    padding: space.xs - 1,
+    borderWidth: 1,
+    borderColor: colors.glass,
     borderRadius: corners.panel,
     backgroundColor: colors.navy,
     boxShadow: elevation.floating,

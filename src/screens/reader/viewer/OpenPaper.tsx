@@ -67,8 +67,8 @@ export function OpenPaper({ place, book, find }: OpenPaperProps): ReactElement {
     <Page
       title={paper.title}
       subtitle={[
-        book && t('reader.book.title'),
         t('reader.version', { version: version.version }),
+        book && t('reader.book.title'),
       ]
         .filter(Boolean)
         .join(' · ')}
