@@ -6,7 +6,7 @@ export const account = {
   more: {
     board: 'This board',
     directory: 'Directory',
-    resolutions: 'Resolutions',
+    resolutions: 'Decisions',
     surveys: 'Surveys',
     announcements: 'Announcements',
     interests: 'Interests',

@@ -2,7 +2,7 @@ import { membershipId } from '@domain/ids';
 import type { DirectoryCard } from '@domain/people/records';
 import { t } from '@domain/text';
 import type { Live } from '@typings/live';
-import type { RecordSource } from '@typings/source';
+import type { ListSource, RecordSource } from '@typings/source';
 import { useRecord, useRecords } from './useLive';
 import { useMembership, useSession } from './useSession';
 
@@ -13,6 +13,12 @@ const cardOf = (
   boardId,
   collection: 'directory',
   id: membershipId(boardId, userId),
+});
+
+export const directoryOf = (boardId: string): ListSource<'directory'> => ({
+  boardId,
+  collection: 'directory',
+  where: [['boardId', '==', boardId]],
 });
 
 /** One person's directory card on the active board, or on the first while none is chosen. */

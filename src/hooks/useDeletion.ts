@@ -3,6 +3,7 @@ import type { Board, DirectoryCard } from '@domain/people/records';
 import type { Live } from '@typings/live';
 import { allLive, mapLive } from '@utils/live';
 import { useMyBoards } from './useBoard';
+import { directoryOf } from './useCard';
 import { useLists, useRecord } from './useLive';
 import { useServices } from './useServices';
 import { useUserId } from './useSession';
@@ -28,11 +29,7 @@ export function useDeletionState(): Live<{
     ({ membership }) => membership.role === 'admin',
   );
   const directories = useLists(
-    administered.map(({ board }) => ({
-      boardId: board.id,
-      collection: 'directory',
-      where: [['boardId', '==', board.id]],
-    })),
+    administered.map(({ board }) => directoryOf(board.id)),
   );
   return mapLive(allLive({ request, boards, directories }), loaded => ({
     requested: loaded.request !== null,

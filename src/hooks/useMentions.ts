@@ -5,6 +5,7 @@ import {
   toStored,
 } from '@domain/discussion/mentions';
 import type { Discussed } from '@domain/discussion/threads';
+import { directoryOf } from './useCard';
 import type { Colleague } from './useDirectory';
 import { useList } from './useLive';
 import { useMembership } from './useSession';
@@ -28,15 +29,7 @@ export function useMentions(
   pickedIds: string[],
 ): Mentions {
   const { boardId, userId } = useMembership();
-  const cards = useList(
-    typed.includes('@')
-      ? {
-          boardId,
-          collection: 'directory',
-          where: [['boardId', '==', boardId]],
-        }
-      : null,
-  );
+  const cards = useList(typed.includes('@') ? directoryOf(boardId) : null);
   const rank = (card: Colleague): number =>
     2 * pickedIds.lastIndexOf(card.userId) + Number(canOpen(card, subject));
   const people = (cards.data ?? [])

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { MAX_BADGE_COUNT } from '@components/common/CountBubble';
-import type { Notification, Topic } from '@domain/account/records';
+import type { Notification } from '@domain/account/records';
 import { markSubjectRead, noticesWith } from '@services/notifications.service';
 import type { TabRoutes } from '@typings/routes';
 import { isAbout, type NoticeSubject } from '@utils/noticeRoutes';
@@ -9,11 +9,12 @@ import { useList, usePages, type Paged } from './useLive';
 import { useServices } from './useServices';
 import { useMembership, useSession, useUserId } from './useSession';
 
-const TAB_OF_TOPIC: Partial<Record<Topic, keyof TabRoutes>> = {
-  meetings: 'Meetings',
-  documents: 'Documents',
-  actionItems: 'ActionItems',
-};
+const TAB_OF_LINK: Partial<Record<Notification['linkType'], keyof TabRoutes>> =
+  {
+    meeting: 'Meetings',
+    document: 'Documents',
+    actionItem: 'ActionItems',
+  };
 
 const NONE: Notification[] = [];
 
@@ -38,8 +39,8 @@ export function useUnreadCount(boardId: string): number {
 
 export function useTabBadges(): Partial<Record<keyof TabRoutes, number>> {
   const badges: Partial<Record<keyof TabRoutes, number>> = {};
-  for (const { topic } of useUnread(useMembership().boardId)) {
-    const tab = TAB_OF_TOPIC[topic] ?? 'More';
+  for (const { linkType } of useUnread(useMembership().boardId)) {
+    const tab = TAB_OF_LINK[linkType] ?? 'More';
     badges[tab] = (badges[tab] ?? 0) + 1;
   }
   return badges;

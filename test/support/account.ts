@@ -8,11 +8,12 @@ import {
 } from 'firebase/firestore/lite';
 import { newId } from '@domain/ids';
 import { HOST, PROJECT } from '../../dev/addresses';
+import { storeComment } from '../../dev/fixtures/discussion';
 import { setPhotoAction } from '../../functions/src/account/setPhoto';
 import { startPhotoUploadAction } from '../../functions/src/account/startPhotoUpload';
 import { postAnnouncementAction } from '../../functions/src/discussion/postAnnouncement';
 import { PORTRAIT } from './pictures';
-import { database, transact, type Person, type TestBoard } from './world';
+import { database, type Person, type TestBoard } from './world';
 
 /** Writes fields through the rules, as the person's app would. */
 export async function writeAs(person: Person, path: string, fields: object) {
@@ -47,17 +48,13 @@ export const addComment = (
   thread,
   text: string,
 ) =>
-  transact(work =>
-    work.set('comments', {
-      id: newId(),
-      boardId,
-      ...thread,
-      userId: person.id,
-      text,
-      createdAt: work.now,
-      editedAt: null,
-    }),
-  );
+  storeComment({
+    boardId,
+    ...thread,
+    userId: person.id,
+    text,
+    createdAt: Date.now(),
+  });
 
 export const announce = ({ admin, boardId }: TestBoard, changes = {}) =>
   postAnnouncementAction.perform(admin.identity, {

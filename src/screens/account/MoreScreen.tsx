@@ -46,6 +46,13 @@ export function MoreScreen(): ReactElement {
           <RowGroup>
             <Row
               compact
+              icon={Bell}
+              title={t('account.inbox.title')}
+              tag={unreadTag(unread.length)}
+              onPress={() => navigate('Notifications')}
+            />
+            <Row
+              compact
               icon={BookUser}
               title={t('account.more.directory')}
               onPress={() => navigate('Directory')}
@@ -82,13 +89,6 @@ export function MoreScreen(): ReactElement {
         {role === 'admin' && <AdministrationSection />}
         <Section title={t('account.more.you')}>
           <RowGroup>
-            <Row
-              compact
-              icon={Bell}
-              title={t('account.inbox.title')}
-              tag={unreadTag(unread.length)}
-              onPress={() => navigate('Notifications')}
-            />
             <Row
               compact
               icon={Landmark}

@@ -77,7 +77,7 @@ export function Composer({
           })}
         </Text>
       )}
-      <Inline align="flex-end">
+      <Inline>
         <Stack grow>
           <TextBox
             ref={input}
@@ -86,7 +86,8 @@ export function Composer({
             placeholder={t('discussion.placeholder')}
             value={typed}
             onChangeText={onChange}
-            style={styles.box}
+            textAlignVertical="top"
+            style={typed !== '' && styles.inUse}
           />
         </Stack>
         <IconButton
@@ -100,4 +101,4 @@ export function Composer({
   );
 }
 
-const styles = StyleSheet.create({ box: { maxHeight: 140 } });
+const styles = StyleSheet.create({ inUse: { minHeight: 84, maxHeight: 140 } });
