@@ -25,6 +25,11 @@ test('two directors discuss an item live, until one is recused', async ({
     title: 'Crane tender',
   });
   const thread = { subjectType: 'agendaItem', subjectId: item.id };
+  await Promise.all(
+    Array.from({ length: 8 }, () =>
+      addComment(board, admin, thread, 'Background.'),
+    ),
+  );
   await addComment(
     board,
     admin,
@@ -37,7 +42,7 @@ test('two directors discuss an item live, until one is recused', async ({
     await tap(page, /Ada Secretary mentioned you/);
     await expect(
       shown(page, 'Views, @Max Director and @Audrey Auditor?'),
-    ).toBeVisible();
+    ).toBeInViewport();
     await expect(shown(page, 'New comments')).toBeVisible();
   }
 

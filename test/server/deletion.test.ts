@@ -78,9 +78,8 @@ async function joinThreeWays(person, [board, second, third]) {
 }
 
 async function readAndDiscuss(board, person) {
-  const { documentId, versionId } = await publishPaper(board, {
-    title: 'Budget',
-  });
+  const { version } = await publishPaper(board, { title: 'Budget' });
+  const { id: versionId, documentId } = version;
   const theirs = {
     boardId: board.boardId,
     documentId,

@@ -5,6 +5,7 @@ import {
   doc,
   getFirestore,
   setDoc,
+  setLogLevel,
 } from 'firebase/firestore/lite';
 import { newId } from '@domain/ids';
 import { HOST, PROJECT } from '../../dev/addresses';
@@ -14,6 +15,9 @@ import { startPhotoUploadAction } from '../../functions/src/account/startPhotoUp
 import { postAnnouncementAction } from '../../functions/src/discussion/postAnnouncement';
 import { PORTRAIT } from './pictures';
 import { database, type Person, type TestBoard } from './world';
+
+// The SDK would print each refusal that a test expects.
+setLogLevel('silent');
 
 /** Writes fields through the rules, as the person's app would. */
 export async function writeAs(person: Person, path: string, fields: object) {

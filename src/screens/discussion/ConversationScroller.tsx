@@ -58,10 +58,12 @@ export function ConversationScroller({
         place.viewport = nativeEvent.layout.height;
         restore();
       }}
-      onScroll={({ nativeEvent: { contentSize, contentOffset } }) => {
+      onScroll={({ nativeEvent }) => {
+        const { contentSize, layoutMeasurement, contentOffset } = nativeEvent;
+        const end = contentSize.height - layoutMeasurement.height;
         // A scroll that a change of size caused is not the reader's choice.
-        if (Math.abs(contentSize.height - place.content) < 1)
-          place.fromEnd = place.content - place.viewport - contentOffset.y;
+        if (Math.abs(end - (place.content - place.viewport)) < 2)
+          place.fromEnd = end - contentOffset.y;
       }}
     >
       <Column>{children}</Column>

@@ -27,6 +27,7 @@ function OpenThreadRow(thread: Thread): ReactElement {
   );
   return (
     <RowCard
+      compact
       icon={MessagesSquare}
       tone={unread.length > 0 ? 'gold' : 'navy'}
       title={t('discussion.title')}
