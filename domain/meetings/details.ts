@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  instantOf,
   optionalText,
   orBlank,
   recordId,
@@ -13,7 +14,6 @@ import {
   DAY,
   isTimeZone,
   isWallTime,
-  placeOf,
   toInstant,
   toWallTime,
   type Instant,
@@ -83,10 +83,8 @@ function checkTimes(times: WallTimes, context: z.RefinementCtx): void {
   ).map(field => {
     const wall = times[field];
     if (!wall || !isWallTime(wall) || !isTimeZone(zone)) return null;
-    const instant = toInstant(wall, zone);
-    if (instant === null)
-      refuse(field, t('validation.skippedTime', { zone: placeOf(zone) }));
-    return instant;
+    const instant = instantOf(wall, zone, field, context);
+    return instant === z.NEVER ? null : instant;
   });
   if (start === null || end === null) return;
   if (end <= start) refuse('end', t('meetings.errors.endsFirst'));
@@ -101,13 +99,12 @@ export const meetingDetails = fields.superRefine(checkTimes);
 
 /** For times that `meetingDetails` has accepted. */
 export function scheduleOf(times: WallTimes): Schedule {
-  const instantOf = (wall: string): Instant =>
+  const at = (wall: string): Instant =>
     toInstant(wall, times.timeZone) as Instant;
   return {
-    startAt: instantOf(times.start),
-    endAt: instantOf(times.end),
-    rsvpDeadline:
-      times.rsvpDeadline === null ? null : instantOf(times.rsvpDeadline),
+    startAt: at(times.start),
+    endAt: at(times.end),
+    rsvpDeadline: times.rsvpDeadline === null ? null : at(times.rsvpDeadline),
     timeZone: times.timeZone,
   };
 }

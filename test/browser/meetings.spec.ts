@@ -231,6 +231,28 @@ test('an agenda is written, dragged into order and run, and a second browser fol
     );
     await expect(button(member, 'Risk')).toContainText('Done');
   });
+
+  await test.step('once ended it is a past meeting, from which the next is duplicated', async () => {
+    await tap(admin, 'Back');
+    await tap(admin, 'End meeting');
+    await tap(admin, 'End meeting');
+    for (const page of [member, admin]) {
+      await tap(page, 'Back');
+      await expect(shown(page, 'No meetings scheduled.')).toBeVisible();
+      await radio(page, 'Past').click();
+      await page
+        .getByRole('textbox', { name: 'Search meetings' })
+        .fill('STRAT');
+      await expect(button(page, /(Board|Strategy) meeting/)).toHaveText([
+        /Strategy meeting/,
+      ]);
+    }
+    await tap(admin, 'Strategy meeting');
+    await tap(admin, 'Duplicate');
+    await tap(admin, 'Save as draft');
+    await expect(button(admin, 'Publish and invite')).toBeVisible();
+    await expect(titles(admin)).toHaveText(['Risk', 'Welcome', 'Controls']);
+  });
 });
 
 test('a drag shows at once, and rolls back with the server’s message when it is refused', async ({

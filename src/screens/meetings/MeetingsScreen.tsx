@@ -38,7 +38,9 @@ export function MeetingsScreen(): ReactElement {
   const [typed, setTyped] = useState('');
   const [chosenId, setChosenId] = useState<string | null>(null);
   const { list, loadMore } = useMeetingList(period);
-  const shownId = twoPanes ? (chosenId ?? list.data?.[0]?.id) : null;
+  // The first meeting is chosen once, so that it stays in view when it leaves the list.
+  if (!chosenId && list.data?.length) setChosenId(list.data[0].id);
+  const shownId = twoPanes ? chosenId : null;
   useReadWhileShown(
     useIsFocused() && shownId ? { linkType: 'meeting', linkId: shownId } : null,
   );
