@@ -6,6 +6,7 @@ export const MAX_PAGES = 5000;
 export const MAX_PAGE_CHARACTERS = 150_000;
 export const MAX_FILE_CHARACTERS = 25_000_000;
 export const READING_TIME = { perPage: 20_000, perFile: 180_000 };
+export const READING_MEMORY = 512 * 1024 * 1024;
 
 export const MAX_FILES_AT_ONCE = 40;
 export const UPLOAD_LIFETIME = 6 * HOUR;

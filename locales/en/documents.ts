@@ -95,7 +95,7 @@ export const documents = {
   upload: {
     title: 'Upload',
     choose: 'Choose files',
-    chooseHint: 'One or several PDFs, up to {{megabytes}} MB each',
+    chooseHint: 'PDFs of up to {{megabytes}} MB each',
     chooseFirst: 'Choose at least one file.',
     addMore: 'Add more files',
     remove: 'Remove {{name}}',

@@ -289,6 +289,14 @@ test('each late paper gives one notice to those who can open it, and a batch giv
     ).toEqual(['Late paper: Plan', 'Paper replaced: Risks']),
   );
 
+  const { paper } = await publishPaper(other, { title: 'Lease' });
+  await other.admin.call(contracts.editPaper, {
+    ...paper,
+    documentId: paper.id,
+    meetingId,
+  });
+  expect(await inboxOf(other.member)).toContain('Late paper: Lease');
+
   await other.admin.call(contracts.withdrawPaper, { documentId: plan });
   expect(await inboxOf(other.member)).not.toContain('Late paper: Plan');
 });

@@ -63,6 +63,12 @@ test('reads broken words, right-to-left text, form values and blank pages under 
   expect(blank.text).toBe('');
 });
 
+test('a large file, which two threads share, keeps every page in order', async () => {
+  const texts = Array.from({ length: 251 }, (_, index) => `Page ${index + 1}`);
+  const padded = Buffer.concat([await plainPdf(texts), Buffer.alloc(600_000)]);
+  expect((await pagesOf(padded)).map(({ text }) => text)).toEqual(texts);
+});
+
 test.each([
   ['office', async () => Buffer.from([0xd0, 0xcf, 0x11, 0xe0, 0xa1])],
   ['notPdf', async () => Buffer.from('Minutes of the meeting')],

@@ -9,12 +9,14 @@ import { membersWhoCanOpen } from '../access/members';
 import { notify, type Notice } from '../core/notify';
 import type { Work } from '../core/Work';
 
+type Change = 'added' | 'replaced';
 type Wording = Pick<Notice, 'key' | 'title' | 'body' | 'mail'>;
 
 /** The meetings for which the paper comes late, soonest first. A replacement is always late. */
 async function meetingsItIsLateFor(
   work: Work,
   paper: Paper,
+  change: Change,
 ): Promise<Meeting[]> {
   const items = await work.list('agendaItems', {
     where: [['documentIds', 'array-contains', paper.id]],
@@ -30,14 +32,18 @@ async function meetingsItIsLateFor(
       ({ status, startAt, endAt }) =>
         (status === 'scheduled' || status === 'in_progress') &&
         work.now < endAt &&
-        (paper.versionCount > 1 || startAt - work.now <= LATE_WITHIN),
+        (change === 'replaced' || startAt - work.now <= LATE_WITHIN),
     )
     .sort((a, b) => a.startAt - b.startAt);
 }
 
 /** Each late paper has its own line in the inbox, and a batch has one mail. */
-function lateWording(paper: Paper, meeting: Meeting, told: Paper[]): Wording {
-  const change = paper.versionCount > 1 ? 'replaced' : 'added';
+function lateWording(
+  paper: Paper,
+  change: Change,
+  meeting: Meeting,
+  told: Paper[],
+): Wording {
   const body = t(`documents.notices.${change}Body`, {
     version: paper.currentVersion,
     date: formatInstant(meeting.startAt, 'longDate', meeting.timeZone),
@@ -66,15 +72,34 @@ function ordinaryWording(paper: Paper, told: Paper[]): Wording {
   };
 }
 
+/** For a paper that people already have, and that was just linked to a meeting. */
+export async function announceIfLate(
+  work: Work,
+  paper: Paper,
+  actorId: string,
+): Promise<void> {
+  const meetings = await meetingsItIsLateFor(work, paper, 'added');
+  if (meetings.some(({ id }) => id === paper.meetingId))
+    await announcePaper(work, paper, {
+      actorId,
+      change: 'added',
+      sentWith: [],
+    });
+}
+
 /** `sentWith` are the papers of the same batch that were announced before it. */
 export async function announcePaper(
   work: Work,
   paper: Paper,
-  { uploaderId, sentWith }: { uploaderId: string; sentWith: Paper[] },
+  {
+    actorId,
+    change,
+    sentWith,
+  }: { actorId: string; change: Change; sentWith: Paper[] },
 ): Promise<void> {
   const [readers, meetings] = await Promise.all([
     membersWhoCanOpen(work, paper),
-    meetingsItIsLateFor(work, paper),
+    meetingsItIsLateFor(work, paper, change),
   ]);
 
   function tell(reader: Membership): Promise<void> {
@@ -85,12 +110,12 @@ export async function announcePaper(
       topic: 'documents',
       link: { type: 'document', id: paper.id },
       ...(meeting
-        ? lateWording(paper, meeting, told)
+        ? lateWording(paper, change, meeting, told)
         : ordinaryWording(paper, told)),
     });
   }
 
   await Promise.all(
-    readers.filter(({ userId }) => userId !== uploaderId).map(tell),
+    readers.filter(({ userId }) => userId !== actorId).map(tell),
   );
 }

@@ -3,6 +3,7 @@ import { Refusal } from '@domain/Refusal';
 import { t } from '@domain/text';
 import { storePaper } from '../access/papers';
 import { boardAction } from '../core/action';
+import { announceIfLate } from './announcePaper';
 import { checkedMeetingLink, requireChangeable } from './placement';
 import { paperTitled } from './titles';
 
@@ -10,7 +11,13 @@ export const editPaperAction = boardAction(editPaper, {
   allow: 'admin',
   target: (reader, { documentId }) => reader.require('documents', documentId),
   audit: ({ input }) => input.title,
-  async run({ work, boardId, target, input: { title, folderId, meetingId } }) {
+  async run({
+    work,
+    boardId,
+    caller,
+    target,
+    input: { title, folderId, meetingId },
+  }) {
     if (title !== target.title || meetingId !== target.meetingId)
       requireChangeable(target);
     const [namesake, link] = await Promise.all([
@@ -20,6 +27,13 @@ export const editPaperAction = boardAction(editPaper, {
     ]);
     if (namesake && namesake.id !== target.id)
       throw new Refusal(t('documents.titleTaken'), { field: 'title' });
-    await storePaper(work, { ...target, ...link, title, folderId });
+    const paper = await storePaper(work, {
+      ...target,
+      ...link,
+      title,
+      folderId,
+    });
+    if (meetingId !== target.meetingId)
+      await announceIfLate(work, paper, caller.userId);
   },
 });

@@ -26,7 +26,11 @@ export const publishUploadAction = boardAction(publishUpload, {
       ...input,
       folderId,
     });
-    await announcePaper(work, paper, { uploaderId: caller.userId, sentWith });
+    await announcePaper(work, paper, {
+      actorId: caller.userId,
+      change: version.version > 1 ? 'replaced' : 'added',
+      sentWith,
+    });
     return { documentId: paper.id, version: version.version };
   },
 });

@@ -1,11 +1,28 @@
 import { Worker } from 'node:worker_threads';
-import { READING_TIME } from '@domain/documents/limits';
+import { MAX_FILE_CHARACTERS, READING_TIME } from '@domain/documents/limits';
+import type { PackedPage } from '@domain/documents/textChunks';
 import { judgeBytes } from './judgeBytes';
 import type { Extraction } from './readPdf';
 import type { WorkerMessage } from './worker';
 
+const TWO_THREADS_FROM = 512 * 1024;
+
+function startWorkers(bytes: Uint8Array): Worker[] {
+  const parts = bytes.length < TWO_THREADS_FROM ? 1 : 2;
+  return Array.from(
+    { length: parts },
+    (_, part) =>
+      new Worker(require.resolve('#pdfWorker'), {
+        workerData: { bytes, share: { part, parts } },
+        execArgv: [],
+        // By default, each thread's short-lived garbage grows to 48 MB.
+        resourceLimits: { maxYoungGenerationSizeMb: 8 },
+      }),
+  );
+}
+
 /**
- * Reads a file in a thread of its own, which is ended if it takes too long, so that
+ * Reads a file in threads of its own, which are ended if they take too long, so that
  * it holds up no other request. Bytes in a `SharedArrayBuffer` are not copied.
  */
 export async function extractPdf(
@@ -15,26 +32,40 @@ export async function extractPdf(
   const fault = judgeBytes(bytes);
   if (fault) return { fault };
 
-  const worker = new Worker(require.resolve('#pdfWorker'), {
-    workerData: bytes,
-    execArgv: [],
-  });
+  const workers = startWorkers(bytes);
   const timers: NodeJS.Timeout[] = [];
   try {
     return await new Promise<Extraction>((resolve, reject) => {
       const giveUp = (): void => resolve({ fault: 'tooComplex' });
-      const pageTimer = setTimeout(giveUp, allowedTime.perPage);
-      timers.push(pageTimer, setTimeout(giveUp, allowedTime.perFile));
-      worker.on('message', (message: WorkerMessage) =>
-        message === 'pageRead' ? pageTimer.refresh() : resolve(message),
-      );
-      // WebAssembly's RuntimeError is how PDFium stops when a file exhausts it.
-      worker.on('error', (error: Error) =>
-        error.name === 'RuntimeError' ? giveUp() : reject(error),
-      );
+      const runs: PackedPage[][] = [];
+      let characters = 0;
+      timers.push(setTimeout(giveUp, allowedTime.perFile));
+      workers.forEach((worker, part) => {
+        const pageTimer = setTimeout(giveUp, allowedTime.perPage);
+        timers.push(pageTimer);
+        worker.on('message', (message: WorkerMessage) => {
+          if (typeof message === 'number') {
+            pageTimer.refresh();
+            characters += message;
+            if (characters > MAX_FILE_CHARACTERS)
+              resolve({ fault: 'tooMuchText' });
+          } else if ('fault' in message) {
+            resolve(message);
+          } else {
+            clearTimeout(pageTimer);
+            runs[part] = message.pages;
+            if (workers.every((_, each) => runs[each]))
+              resolve({ pages: runs.flat() });
+          }
+        });
+        // WebAssembly's RuntimeError is how PDFium stops when a file exhausts it.
+        worker.on('error', (error: Error) =>
+          error.name === 'RuntimeError' ? giveUp() : reject(error),
+        );
+      });
     });
   } finally {
+    await Promise.all(workers.map(worker => worker.terminate()));
     timers.forEach(clearTimeout);
-    await worker.terminate();
   }
 }

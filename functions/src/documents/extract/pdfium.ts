@@ -1,12 +1,17 @@
 import { readFileSync } from 'node:fs';
 import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
+import { READING_MEMORY } from '@domain/documents/limits';
 
 /** The parts of Emscripten's runtime that are used here. The views are replaced whenever memory grows. */
 interface Runtime {
   HEAPU8: Uint8Array;
   HEAPU32: Uint32Array;
   HEAPF32: Float32Array;
-  wasmExports: { malloc(bytes: number): number };
+  /** The calls that are made for each character are several times faster without their wrappers. */
+  wasmExports: Pick<
+    WrappedPdfiumModule,
+    'FPDFText_GetUnicode' | 'FPDFText_GetLooseCharBox'
+  > & { malloc(bytes: number): number };
   addFunction(callback: (...args: number[]) => number, types: string): number;
 }
 
@@ -16,10 +21,25 @@ export type Pdfium = Omit<WrappedPdfiumModule, 'pdfium'> & {
   readRectangle(fill: (address: number) => unknown): Float32Array;
 };
 
+/** A small file can unfold into gigabytes, and would take the other uploads down with it. */
+function instantiateWithinLimit(
+  imports: WebAssembly.Imports,
+  onReady: (instance: WebAssembly.Instance) => void,
+): WebAssembly.Exports {
+  const grow = imports.env.emscripten_resize_heap as (bytes: number) => boolean;
+  imports.env.emscripten_resize_heap = (bytes: number): boolean =>
+    bytes <= READING_MEMORY && grow(bytes);
+  const code = readFileSync(require.resolve('@embedpdf/pdfium/pdfium.wasm'));
+  const instance = new WebAssembly.Instance(
+    new WebAssembly.Module(code),
+    imports,
+  );
+  onReady(instance);
+  return instance.exports;
+}
+
 export async function loadPdfium(): Promise<Pdfium> {
-  const library = await init({
-    wasmBinary: readFileSync(require.resolve('@embedpdf/pdfium/pdfium.wasm')),
-  });
+  const library = await init({ instantiateWasm: instantiateWithinLimit });
   library.PDFiumExt_Init();
   const runtime = library.pdfium as unknown as Runtime;
   const rectangle = runtime.wasmExports.malloc(16);

@@ -1,9 +1,5 @@
 import type { FileFault } from '@domain/documents/fileFaults';
-import {
-  MAX_FILE_CHARACTERS,
-  MAX_PAGE_CHARACTERS,
-  MAX_PAGES,
-} from '@domain/documents/limits';
+import { MAX_PAGE_CHARACTERS, MAX_PAGES } from '@domain/documents/limits';
 import { packPage, type PackedPage } from '@domain/documents/textChunks';
 import { openDocument } from './openDocument';
 import { fileAccessTo, loadPdfium } from './pdfium';
@@ -15,10 +11,14 @@ const LOCKED_ERRORS = [4, 5];
 
 export type Extraction = { pages: PackedPage[] } | { fault: FileFault };
 
+/** Which of several equal runs of pages to read. */
+export type Share = { part: number; parts: number };
+
 /** Holds its thread until it is done; servers call `extractPdf`. */
 export async function readPdf(
   bytes: Uint8Array,
-  onPageRead?: () => void,
+  { part, parts }: Share = { part: 0, parts: 1 },
+  onPageRead?: (characters: number) => void,
 ): Promise<Extraction> {
   const pdfium = await loadPdfium();
   const file = fileAccessTo(pdfium, bytes);
@@ -32,9 +32,11 @@ export async function readPdf(
   if (pageCount > MAX_PAGES) return { fault: 'tooManyPages' };
 
   const pages: PackedPage[] = [];
-  let characters = 0;
-  for (let index = 0; index < pageCount; index++) {
-    if (index > 0 && index % PAGES_PER_OPENING === 0) {
+  const [first, end] = [part, part + 1].map(edge =>
+    Math.ceil((edge * pageCount) / parts),
+  );
+  for (let index = first; index < end; index++) {
+    if (index > first && index % PAGES_PER_OPENING === 0) {
       document?.close();
       document = openDocument(pdfium, file);
     }
@@ -42,14 +44,9 @@ export async function readPdf(
     if (!handle) return { fault: 'damaged' };
     const page = readPage(pdfium, handle);
     pdfium.FPDF_ClosePage(handle);
-    characters += page.text.length;
-    if (
-      page.text.length > MAX_PAGE_CHARACTERS ||
-      characters > MAX_FILE_CHARACTERS
-    )
-      return { fault: 'tooMuchText' };
+    if (page.text.length > MAX_PAGE_CHARACTERS) return { fault: 'tooMuchText' };
     pages.push(packPage(page));
-    onPageRead?.();
+    onPageRead?.(page.text.length);
   }
   return { pages };
 }

@@ -22,6 +22,7 @@ const isPlain = (code: number): boolean => code > 32 && code < 127;
 
 /** A page's lines of words, in the order that PDFium reads them. */
 export function readLines(pdfium: Pdfium, textPage: number): Word[][] {
+  const direct = pdfium.runtime.wasmExports;
   const lines: Word[][] = [[]];
   let [text, first, plain] = ['', 0, true];
 
@@ -37,7 +38,7 @@ export function readLines(pdfium: Pdfium, textPage: number): Word[][] {
     const step = plain ? Math.max(1, end - 1 - first) : 1;
     for (let index = first; word.text && index < end; index += step) {
       const box = pdfium.readRectangle(address =>
-        pdfium.FPDFText_GetLooseCharBox(textPage, index, address),
+        direct.FPDFText_GetLooseCharBox(textPage, index, address),
       );
       word.left = Math.min(word.left, box[0], box[2]);
       word.top = Math.max(word.top, box[1], box[3]);
@@ -50,7 +51,7 @@ export function readLines(pdfium: Pdfium, textPage: number): Word[][] {
 
   const count = pdfium.FPDFText_CountChars(textPage);
   for (let index = 0; index < count; index++) {
-    const code = pdfium.FPDFText_GetUnicode(textPage, index);
+    const code = direct.FPDFText_GetUnicode(textPage, index);
     if (!text) first = index;
     if (isPlain(code)) {
       text += String.fromCharCode(code);

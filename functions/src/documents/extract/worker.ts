@@ -1,8 +1,9 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { readPdf, type Extraction } from './readPdf';
 
-export type WorkerMessage = 'pageRead' | Extraction;
+/** The length of each page's text as it is read, and then the outcome. */
+export type WorkerMessage = number | Extraction;
 
 const tell = (message: WorkerMessage): void => parentPort?.postMessage(message);
 
-void readPdf(workerData, () => tell('pageRead')).then(tell);
+void readPdf(workerData.bytes, workerData.share, tell).then(tell);

@@ -6,8 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/buttons/Button';
 import { Inline } from '@components/common/Layout';
-import { Row } from '@components/common/Row';
-import { RowGroup } from '@components/common/RowGroup';
+import { RowCard } from '@components/common/RowCard';
 import type { Paper } from '@domain/documents/records';
 import { formatInstant } from '@domain/time';
 import { useAppNavigation } from '@hooks/useAppNavigation';
@@ -56,25 +55,21 @@ export function PaperLinks({ paper }: PaperLinksProps): ReactElement {
           />
         )}
       </Inline>
-      <RowGroup>
-        {meeting && (
-          <Row
-            compact
-            icon={CalendarDays}
-            title={meeting.title}
-            detail={formatInstant(meeting.startAt, 'weekdayDate')}
-            onPress={() => navigate('Meeting', { meetingId: meeting.id })}
-          />
-        )}
-        <ThreadRow subjectType="document" subjectId={documentId} />
-        <Row
-          compact
-          icon={ChartColumn}
-          title={t(`documents.paper.${reading}`)}
-          detail={t(`documents.paper.${reading}Hint`)}
-          onPress={() => navigate('Engagement', { documentId })}
+      {meeting && (
+        <RowCard
+          icon={CalendarDays}
+          title={meeting.title}
+          detail={formatInstant(meeting.startAt, 'weekdayDate')}
+          onPress={() => navigate('Meeting', { meetingId: meeting.id })}
         />
-      </RowGroup>
+      )}
+      <ThreadRow subjectType="document" subjectId={documentId} />
+      <RowCard
+        icon={ChartColumn}
+        title={t(`documents.paper.${reading}`)}
+        detail={t(`documents.paper.${reading}Hint`)}
+        onPress={() => navigate('Engagement', { documentId })}
+      />
     </>
   );
 }
