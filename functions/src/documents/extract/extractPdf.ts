@@ -5,10 +5,12 @@ import { judgeBytes } from './judgeBytes';
 import type { Extraction } from './readPdf';
 import type { WorkerMessage } from './worker';
 
-const TWO_THREADS_FROM = 512 * 1024;
+/** In bytes. A second thread costs a smaller file more time than it saves, and a larger one too much memory. */
+const TWO_THREADS = { from: 500_000, to: 40_000_000 };
 
 function startWorkers(bytes: Uint8Array): Worker[] {
-  const parts = bytes.length < TWO_THREADS_FROM ? 1 : 2;
+  const parts =
+    bytes.length >= TWO_THREADS.from && bytes.length <= TWO_THREADS.to ? 2 : 1;
   return Array.from(
     { length: parts },
     (_, part) =>
