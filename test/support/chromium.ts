@@ -25,6 +25,8 @@ export function chromiumOptions() {
       '--disable-component-update',
       '--disable-sync',
       '--disable-quic',
+      // After a lost connection, Firestore's SDK probes an outside host.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     ],
   };
 }
