@@ -64,6 +64,7 @@ export function distanceToSentence(
 
 /** Cuts a passage of any length into rows that are each quick to draw. */
 export function inRows(flows: Both<Flow>, pieces: Piece[]): Piece[][] {
+  if (tokensIn(pieces) <= ROW_TOKENS) return [pieces];
   const rows: Piece[][] = [[]];
   for (let rest of pieces) {
     while (longerSideOf(rest) > 0) {
@@ -88,7 +89,7 @@ export function inRows(flows: Both<Flow>, pieces: Piece[]): Piece[][] {
 /** For one column, where a long removal must end before its replacement begins. */
 export const removalsFirst = (pieces: Piece[]): Piece[] =>
   pieces.flatMap(piece =>
-    piece.kind === 'changed'
+    piece.kind === 'changed' && lengthOf(piece.before) > ROW_TOKENS
       ? splitPiece(piece, { before: lengthOf(piece.before), after: 0 })
       : piece,
   );

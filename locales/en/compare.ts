@@ -65,7 +65,7 @@ export const compare = {
   },
   unplaced: {
     title: 'Notes not placed',
-    hint: 'What these marked has changed, gone, or has no text to follow. They are still on the version where you made them.',
+    hint: 'Their passages have changed or gone, or have no text to follow. They are still on the version where you made them.',
     withdrawn: 'On a withdrawn version',
   },
 
@@ -99,6 +99,7 @@ export const compare = {
     notSearched_other: 'The text of {{count, number}} papers was not searched.',
     partlySearched_one: '{{count}} paper has pages without text.',
     partlySearched_other: '{{count}} papers have pages without text.',
+    offline: 'Only the titles and notes on this device were searched.',
     seeWhich: 'See which',
     gaps: 'Not searched',
     reasons: {

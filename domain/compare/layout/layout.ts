@@ -79,12 +79,13 @@ function* restoreBodyLines(layouts: Both<Layout>): Steps {
   }
   for (const [text, { before, after }] of counts)
     if (before.running === after.running) counts.delete(text);
-  if (counts.size === 0) return;
+  // Hashing every line of a book takes longer than checking its length first.
+  const lengths = new Set([...counts.keys()].map(text => text.length));
 
   for (const side of SIDES) {
     yield* mapInSteps(layouts[side].lines, lines => {
       for (const { text } of lines) {
-        const count = counts.get(text);
+        const count = lengths.has(text.length) && counts.get(text);
         if (count) count[side].all += 1;
       }
     });

@@ -8,6 +8,7 @@ import { Text } from '@components/common/Text';
 import { Sheet } from '@components/modals/Sheet';
 import { pageRanges } from '@domain/compare/pageRanges';
 import type { Gap } from '@domain/compare/search/boardSearch';
+import { useOnline } from '@hooks/useSession';
 import { GrowingGroup } from './GrowingGroup';
 
 export type SearchGapsProps = { gaps: Gap[]; addButtons: ReactNode };
@@ -20,6 +21,13 @@ export function SearchGaps({
   const { t } = useTranslation();
   const [listing, setListing] = useState(false);
   const whole = gaps.filter(({ reason }) => reason !== 'pages').length;
+  const online = useOnline();
+  const summary = [
+    !online && t('compare.search.offline'),
+    whole > 0 && t('compare.search.notSearched', { count: whole }),
+    gaps.length > whole &&
+      t('compare.search.partlySearched', { count: gaps.length - whole }),
+  ];
 
   const reasonFor = (gap: Gap): string =>
     gap.reason === 'pages'
@@ -32,25 +40,16 @@ export function SearchGaps({
   return (
     <Card stripe="gold">
       <Inline>
-        <Stack grow gap="none">
-          {whole > 0 && (
-            <Text variant="detail">
-              {t('compare.search.notSearched', { count: whole })}
-            </Text>
-          )}
-          {gaps.length > whole && (
-            <Text variant="detail">
-              {t('compare.search.partlySearched', {
-                count: gaps.length - whole,
-              })}
-            </Text>
-          )}
+        <Stack grow>
+          <Text variant="detail">{summary.filter(Boolean).join(' ')}</Text>
         </Stack>
-        <Tappable onPress={() => setListing(true)}>
-          <Text variant="detailStrong" color="goldText">
-            {t('compare.search.seeWhich')}
-          </Text>
-        </Tappable>
+        {gaps.length > 0 && (
+          <Tappable onPress={() => setListing(true)}>
+            <Text variant="detailStrong" color="goldText">
+              {t('compare.search.seeWhich')}
+            </Text>
+          </Tappable>
+        )}
       </Inline>
       {gaps.some(({ reason }) => reason === 'notSaved') && addButtons}
       {listing && (

@@ -6,6 +6,7 @@ import { Section } from '@components/common/Section';
 import type { BoardMatches } from '@domain/compare/search/boardSearch';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useSearch } from '@hooks/useSearch';
+import { useOnline } from '@hooks/useSession';
 import { PaperRow } from '@screens/documents/PaperRow';
 import { mapLive } from '@utils/live';
 import { GrowingGroup } from './GrowingGroup';
@@ -28,6 +29,7 @@ export function SearchResults({
 }: SearchResultsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const online = useOnline();
   const matches = useSearch(typed, round);
 
   function entriesOf(found: BoardMatches): Entry[] {
@@ -75,7 +77,7 @@ export function SearchResults({
     <LiveList
       live={mapLive(matches, entriesOf)}
       header={
-        matches.data?.gaps.length ? (
+        matches.data && (matches.data.gaps.length > 0 || !online) ? (
           <SearchGaps gaps={matches.data.gaps} addButtons={addButtons} />
         ) : null
       }
