@@ -122,7 +122,7 @@ export const minutes = {
   paper: {
     folder: 'Minutes',
     annex: 'Annex {{number}} to the minutes',
-    title: '{{kind}}: {{title}}, {{date}}',
+    title: '{{kind}} – {{title}}, {{date}}',
     footer: '{{kind}} · {{date}} · Confidential',
     page: 'Page {{page}} of {{pages}}',
   },
