@@ -20,6 +20,7 @@ export interface SchemaForm<
   /** Why the last try failed. What was typed stays as it is. */
   failure: string | null;
   saving: boolean;
+  tries: number;
   /** Whether leaving now would lose something. */
   unsaved: boolean;
 }
@@ -77,12 +78,13 @@ export function useSchemaForm<Values extends FieldValues, Parsed, Result>({
     () => setFailure(t('validation.checkFields')),
   );
 
-  const { isSubmitting, isDirty } = form.formState;
+  const { isSubmitting, isDirty, submitCount } = form.formState;
   return {
     ...form,
     submit: () => submit(),
     failure,
     saving: isSubmitting,
+    tries: submitCount,
     unsaved: isDirty,
   };
 }

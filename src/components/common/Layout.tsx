@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentRef, ReactElement, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { sizes } from '@theme/metrics';
 import { space, type Space } from '@theme/spacing';
@@ -11,6 +11,7 @@ export type LayoutProps = ViewProps & {
   align?: 'flex-start' | 'center' | 'flex-end' | 'stretch';
   justify?: 'center' | 'space-between' | 'flex-end';
   wrap?: boolean;
+  ref?: Ref<ComponentRef<typeof View>>;
 };
 
 /** Children from top to bottom. */

@@ -1,26 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { ADD_BUTTON_CLEARANCE } from '@components/buttons/AddButton';
+import type { ReactElement } from 'react';
+import {
+  FieldScroller,
+  type FieldScrollerProps,
+} from '@components/inputs/FieldScroller';
 import { Column } from './Layout';
 
-export type ScrollerProps = { children: ReactNode; underAddButton?: boolean };
+export type ScrollerProps = Pick<FieldScrollerProps, 'tries' | 'children'>;
 
 /** A page's scrolling column of cards and sections. */
-export function Scroller({
-  children,
-  underAddButton,
-}: ScrollerProps): ReactElement {
+export function Scroller({ tries, children }: ScrollerProps): ReactElement {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
-      contentContainerStyle={underAddButton && styles.clear}
-    >
+    <FieldScroller tries={tries}>
       <Column>{children}</Column>
-    </ScrollView>
+    </FieldScroller>
   );
 }
-
-const styles = StyleSheet.create({
-  clear: { paddingBottom: ADD_BUTTON_CLEARANCE },
-});

@@ -106,8 +106,8 @@ const useStyles = themedStyles(colors => ({
   badge: {
     position: 'absolute',
     top: -8,
-    left: 14,
+    right: -12,
     width: 40,
-    alignItems: 'flex-start',
+    alignItems: 'flex-end',
   },
 }));

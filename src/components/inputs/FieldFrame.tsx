@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
+import { ErrorText } from '@components/common/ErrorText';
 import { Stack } from '@components/common/Layout';
 import { Text } from '@components/common/Text';
 import { corners } from '@theme/radius';
 import { space } from '@theme/spacing';
 import { themedStyles } from '@theme/ThemeProvider';
+import { useFaultRef } from './FieldScroller';
 
 /** What every field of a form takes. */
 export type FieldProps<Values extends FieldValues> = {
@@ -30,17 +32,14 @@ export function FieldFrame({
   children,
   name,
 }: FieldFrameProps): ReactElement {
+  const frame = useFaultRef(Boolean(error));
   return (
-    <Stack gap="sm" testID={name && `field-${name}`}>
+    <Stack ref={frame} gap="sm" testID={name && `field-${name}`}>
       <Text variant="label" color="secondary">
         {label}
       </Text>
       {children}
-      {error ? (
-        <Text variant="detail" color="redText" role="alert">
-          {error}
-        </Text>
-      ) : null}
+      <ErrorText message={error} />
       {hint && !error ? (
         <Text variant="detail" color="secondary">
           {hint}

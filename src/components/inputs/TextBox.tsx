@@ -3,13 +3,19 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { textStyles } from '@theme/fonts';
 import { themedStyles, useColors } from '@theme/ThemeProvider';
 import { useFieldStyles } from './FieldFrame';
+import { useFocusFollowing } from './FieldScroller';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 const KINDS = {
   text: {},
   name: { autoCapitalize: 'words', autoComplete: 'name' },
-  paragraph: { multiline: true, textAlignVertical: 'top' },
+  // It grows instead of scrolling, so that iOS moves the page to follow the caret.
+  paragraph: {
+    multiline: true,
+    scrollEnabled: false,
+    textAlignVertical: 'top',
+  },
   email: { ...VERBATIM, inputMode: 'email', autoComplete: 'email' },
   password: {
     ...VERBATIM,
@@ -26,7 +32,7 @@ const KINDS = {
   number: { inputMode: 'numeric' },
 } satisfies Record<string, TextInputProps>;
 
-export type TextBoxProps = TextInputProps & {
+export type TextBoxProps = Omit<TextInputProps, 'onFocus'> & {
   label: string;
   kind?: keyof typeof KINDS;
   invalid?: boolean;
@@ -39,16 +45,23 @@ export function TextBox({
   kind = 'text',
   invalid,
   style,
+  onBlur,
   ...rest
 }: TextBoxProps): ReactElement {
   const frame = useFieldStyles();
   const styles = useStyles();
+  const following = useFocusFollowing();
   return (
     <TextInput
       aria-label={label}
       placeholderTextColor={useColors().secondary}
       {...KINDS[kind]}
       {...rest}
+      onFocus={following.onFocus}
+      onBlur={event => {
+        following.onBlur();
+        onBlur?.(event);
+      }}
       style={[
         frame.box,
         styles.text,

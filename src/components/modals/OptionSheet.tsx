@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@components/buttons/Button';
 import { Stack } from '@components/common/Layout';
 import { Text } from '@components/common/Text';
+import { useShowMore } from '@components/common/useShowMore';
 import type { Option } from '@components/inputs/Chips';
 import { OptionRow } from '@components/inputs/OptionRow';
 import { SearchBox } from '@components/inputs/SearchBox';
@@ -10,7 +11,6 @@ import { matchesSearch } from '@domain/fold';
 import { Sheet } from './Sheet';
 
 const SEARCH_FROM = 10;
-const SHOWN_AT_ONCE = 40;
 
 export type OptionSheetProps<Value> = {
   title: string;
@@ -32,10 +32,10 @@ export function OptionSheet<Value>({
 }: OptionSheetProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const [shown, setShown] = useState(SHOWN_AT_ONCE);
   const matching = options.filter(({ label, detail = '' }) =>
     matchesSearch(`${label} ${detail}`, typed),
   );
+  const [shown, showMore] = useShowMore(matching);
 
   function choose(value: Value): void {
     if (!multiple) onClose();
@@ -60,7 +60,7 @@ export function OptionSheet<Value>({
         role={multiple ? 'group' : 'radiogroup'}
         aria-label={title}
       >
-        {matching.slice(0, shown).map(({ value, label, detail }) => (
+        {shown.map(({ value, label, detail }) => (
           <OptionRow
             key={String(value)}
             label={label}
@@ -76,14 +76,7 @@ export function OptionSheet<Value>({
           {t(typed ? 'common.noMatches' : 'common.noOptions')}
         </Text>
       )}
-      {matching.length > shown && (
-        <Button
-          variant="outlined"
-          compact
-          label={t('common.showMore')}
-          onPress={() => setShown(shown + SHOWN_AT_ONCE)}
-        />
-      )}
+      {showMore}
     </Sheet>
   );
 }

@@ -3,16 +3,19 @@ import {
   useContext,
   useEffect,
   useId,
+  useLayoutEffect,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
   StyleSheet,
 } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '@theme/ThemeProvider';
 
 /** iOS presents a modal only from the topmost one, so questions and toasts are drawn inside it. */
@@ -29,6 +32,12 @@ export type OverlayProps = {
   children: ReactNode;
 };
 
+/** Stands before an overlay's content, so that it acts before a field there takes the focus. */
+function PutKeyboardAway(): null {
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return null;
+}
+
 /** The dimmed layer under a dialog or sheet. It is open for as long as it is mounted. */
 export function Overlay({
   label,
@@ -37,6 +46,7 @@ export function Overlay({
   children,
 }: OverlayProps): ReactElement {
   const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
   const id = useId();
   const layer = useContext(TopLayerContext);
   const enter = layer?.enter;
@@ -51,7 +61,11 @@ export function Overlay({
       onRequestClose={onClose}
       aria-label={label}
     >
-      <GestureHandlerRootView style={styles.fill}>
+      <PutKeyboardAway />
+      <GestureHandlerRootView
+        style={styles.fill}
+        onAccessibilityEscape={onClose}
+      >
         <Pressable
           style={[StyleSheet.absoluteFill, styles.scrim]}
           onPress={onClose}
@@ -60,6 +74,7 @@ export function Overlay({
         />
         <KeyboardAvoidingView
           behavior="padding"
+          keyboardVerticalOffset={-bottom}
           pointerEvents="box-none"
           style={[styles.fill, { justifyContent: placement }]}
         >

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -11,12 +11,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@components/buttons/IconButton';
 import { Inline, Stack } from '@components/common/Layout';
 import { Text } from '@components/common/Text';
+import {
+  FieldScroller,
+  type FieldScrollerProps,
+} from '@components/inputs/FieldScroller';
 import { corners } from '@theme/radius';
 import { space } from '@theme/spacing';
 import { themedStyles } from '@theme/ThemeProvider';
 import { Overlay } from './Overlay';
 
-export type SheetProps = {
+export type SheetProps = Pick<FieldScrollerProps, 'tries'> & {
   title: string;
   onClose(): void;
   children: ReactNode;
@@ -29,10 +33,11 @@ export function Sheet({
   onClose,
   children,
   footer,
+  tries,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const drop = useSharedValue(60);
   const rising = useAnimatedStyle(() => ({
     transform: [{ translateY: drop.get() }],
@@ -41,7 +46,13 @@ export function Sheet({
 
   return (
     <Overlay label={title} placement="flex-end" onClose={onClose}>
-      <Animated.View style={[styles.sheet, { paddingBottom: bottom }, rising]}>
+      <Animated.View
+        style={[
+          styles.sheet,
+          { marginTop: top + space.lg, paddingBottom: bottom },
+          rising,
+        ]}
+      >
         <View style={styles.handle} />
         <Inline justify="space-between" style={styles.head}>
           <Text variant="bar" role="heading" numberOfLines={3}>
@@ -49,9 +60,9 @@ export function Sheet({
           </Text>
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />
         </Inline>
-        <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+        <FieldScroller tries={tries}>
           <Stack style={styles.body}>{children}</Stack>
-        </ScrollView>
+        </FieldScroller>
         {footer ? (
           <Stack gap="sm" style={styles.body}>
             {footer}
@@ -66,7 +77,7 @@ const useStyles = themedStyles(colors => ({
   sheet: {
     width: '100%',
     maxWidth: 560,
-    maxHeight: '90%',
+    flexShrink: 1,
     alignSelf: 'center',
     backgroundColor: colors.card,
     borderTopLeftRadius: corners.sheet,

@@ -9,13 +9,14 @@ import { corners } from '@theme/radius';
 import { elevation } from '@theme/shadows';
 import { themedStyles } from '@theme/ThemeProvider';
 
-const ABOVE_FOOTERS = 96;
+/** At the foot of the screen, a keyboard would hide it. */
+const UNDER_TITLE_BAR = 68;
 
 export type ToastMessageProps = { text: string; kind: 'success' | 'failure' };
 
 export function ToastMessage({ text, kind }: ToastMessageProps): ReactElement {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   const failed = kind === 'failure';
   return (
     <Inline
@@ -24,7 +25,7 @@ export function ToastMessage({ text, kind }: ToastMessageProps): ReactElement {
       style={[
         styles.toast,
         failed && styles.failed,
-        { bottom: bottom + ABOVE_FOOTERS },
+        { top: top + UNDER_TITLE_BAR },
       ]}
     >
       <Icon
@@ -45,7 +46,9 @@ const useStyles = themedStyles(colors => ({
     maxWidth: '92%',
     pointerEvents: 'none',
     borderRadius: corners.button,
-    backgroundColor: colors.navyMid,
+    borderWidth: 1,
+    borderColor: colors.onNavyMuted,
+    backgroundColor: colors.navyDeep,
     boxShadow: elevation.floating,
   },
   failed: { backgroundColor: colors.redDeep },

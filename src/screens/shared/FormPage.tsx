@@ -26,7 +26,7 @@ export function FormPage({
       actions={actions}
       footer={<SaveBar {...saveBar} />}
     >
-      <Scroller>{children}</Scroller>
+      <Scroller tries={saveBar.form.tries}>{children}</Scroller>
     </Page>
   );
 }

@@ -21,7 +21,12 @@ export function FormSheet({
     if (!saveBar.form.unsaved || (await confirmDiscard())) onClose();
   }
   return (
-    <Sheet title={title} onClose={close} footer={<SaveBar {...saveBar} />}>
+    <Sheet
+      title={title}
+      tries={saveBar.form.tries}
+      onClose={close}
+      footer={<SaveBar {...saveBar} />}
+    >
       {children}
     </Sheet>
   );

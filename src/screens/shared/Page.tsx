@@ -28,7 +28,11 @@ export function Page({ children, footer, ...bar }: PageProps): ReactElement {
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-clearOfEdges.paddingBottom}
+      style={styles.page}
+    >
       <TitleBar
         onBack={
           !inTab && navigation.canGoBack() ? navigation.goBack : undefined

@@ -1,12 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { Button } from '@components/buttons/Button';
 import { Banner } from '@components/common/Banner';
 import { Inline } from '@components/common/Layout';
 import type { SchemaForm } from '@hooks/useSchemaForm';
 
 export type SaveBarProps = {
-  form: Pick<SchemaForm<never>, 'submit' | 'failure' | 'saving' | 'unsaved'>;
+  form: Pick<SchemaForm<never>, 'submit' | 'failure' | 'saving' | 'unsaved'> & {
+    tries?: number;
+  };
   saveLabel?: string;
   /** In place of `form.submit`, for a form that has more than one way to save. */
   onSave?(): void;
@@ -22,6 +25,9 @@ export function SaveBar({
   secondary,
 }: SaveBarProps): ReactElement {
   const { t } = useTranslation();
+  useEffect(() => {
+    if (form.failure) AccessibilityInfo.announceForAccessibility(form.failure);
+  }, [form.failure]);
   return (
     <>
       {form.failure ? <Banner tone="red" text={form.failure} /> : null}

@@ -9,6 +9,7 @@ import {
   useFieldStyles,
   type FieldProps,
 } from '@components/inputs/FieldFrame';
+import { useFocusFollowing } from '@components/inputs/FieldScroller';
 import { digitsOf } from '@domain/people/credentials';
 import { CODE_DIGITS } from '@domain/people/limits';
 import { themedStyles } from '@theme/ThemeProvider';
@@ -29,6 +30,7 @@ export function CodeField<Values extends FieldValues>({
   const { t } = useTranslation();
   const frame = useFieldStyles();
   const styles = useStyles();
+  const following = useFocusFollowing();
   const [focused, setFocused] = useState(false);
   const { field, fieldState } = useController({ control, name });
   const digits: string = field.value;
@@ -62,7 +64,10 @@ export function CodeField<Values extends FieldValues>({
           onChangeText={typed =>
             field.onChange(digitsOf(typed).slice(0, CODE_DIGITS))
           }
-          onFocus={() => setFocused(true)}
+          onFocus={event => {
+            setFocused(true);
+            following.onFocus(event);
+          }}
           onBlur={() => setFocused(false)}
           onSubmitEditing={onSubmitEditing}
           inputMode="numeric"

@@ -1,7 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@components/buttons/IconButton';
 import { BrandMark } from '@components/common/BrandMark';
@@ -9,6 +9,7 @@ import { Icon, type Glyph } from '@components/common/Icon';
 import { Stack } from '@components/common/Layout';
 import { NavyBackdrop } from '@components/common/NavyBackdrop';
 import { Text } from '@components/common/Text';
+import { FieldScroller } from '@components/inputs/FieldScroller';
 import { sizes } from '@theme/metrics';
 import { corners } from '@theme/radius';
 import { elevation } from '@theme/shadows';
@@ -34,13 +35,12 @@ export function SignInFrame({
 }: SignInFrameProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left } = useSafeAreaInsets();
   const lastWordAt = title.lastIndexOf(' ') + 1;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <NavyBackdrop />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FieldScroller
         contentContainerStyle={[
           styles.centred,
           { paddingTop: top, paddingBottom: bottom },
@@ -76,9 +76,14 @@ export function SignInFrame({
             {children}
           </Stack>
         </Stack>
-      </ScrollView>
+      </FieldScroller>
       {onBack && (
-        <View style={[styles.back, { top: top + space.sm }]}>
+        <View
+          style={[
+            styles.back,
+            { top: top + space.sm, left: left + space.page },
+          ]}
+        >
           <IconButton
             variant="onNavy"
             icon={ArrowLeft}
@@ -114,5 +119,5 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
     boxShadow: elevation.floating,
   },
-  back: { position: 'absolute', left: space.page },
+  back: { position: 'absolute' },
 }));

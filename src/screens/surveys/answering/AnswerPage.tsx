@@ -72,7 +72,7 @@ export function AnswerPage({
 
   return (
     <Page title={t(`surveys.kinds.${survey.kind}`)} footer={footer}>
-      <Scroller>
+      <Scroller tries={form.tries}>
         {children}
         <WhoSeesWhat anonymous={survey.anonymous} />
         {survey.questions.map((question, index) => (

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Card } from '@components/common/Card';
+import { ErrorText } from '@components/common/ErrorText';
 import { Inline, Stack } from '@components/common/Layout';
 import { Text } from '@components/common/Text';
 import { Chips, toggled } from '@components/inputs/Chips';
+import { useFaultRef } from '@components/inputs/FieldScroller';
 import { OptionRow } from '@components/inputs/OptionRow';
 import { TextBox } from '@components/inputs/TextBox';
 import { optionsOf } from '@domain/surveys/answers';
@@ -92,24 +95,23 @@ export function QuestionCard({
   ...input
 }: QuestionCardProps): ReactElement {
   const { t } = useTranslation();
+  const frame = useFaultRef(Boolean(error));
   return (
-    <Card stripe={error ? 'red' : undefined}>
-      <Stack gap="none">
-        <Text variant="title">
-          {number}. {input.question.prompt}
-        </Text>
-        {!input.question.required && (
-          <Text variant="detail" color="secondary">
-            {t('surveys.builder.optional')}
+    <View ref={frame}>
+      <Card stripe={error ? 'red' : undefined}>
+        <Stack gap="none">
+          <Text variant="title">
+            {number}. {input.question.prompt}
           </Text>
-        )}
-      </Stack>
-      <AnswerInput {...input} />
-      {error ? (
-        <Text variant="detail" color="redText" role="alert">
-          {error}
-        </Text>
-      ) : null}
-    </Card>
+          {!input.question.required && (
+            <Text variant="detail" color="secondary">
+              {t('surveys.builder.optional')}
+            </Text>
+          )}
+        </Stack>
+        <AnswerInput {...input} />
+        <ErrorText message={error} />
+      </Card>
+    </View>
   );
 }
