@@ -3,8 +3,11 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { HOST } from '../dev/addresses';
+import { ports } from '../dev/stack/environment';
 import { exitWithMessage, startStack } from '../dev/stack/stack';
+import declaredIndexes from '../firestore.indexes.json';
 import { appUrl, chromiumOptions } from './support/chromium';
+import { indexesUsedOn, indexFaults } from './support/indexes';
 
 /** Lets a test kill a real server and bring it back. */
 function offerControl(services) {
@@ -26,6 +29,19 @@ async function passes(tool, ...args) {
     'exit',
   );
   return code === 0;
+}
+
+async function everyQueryHasItsIndex() {
+  const used = await indexesUsedOn(ports.firestore);
+  const faults = indexFaults(used, declaredIndexes);
+  console.log(
+    faults.length > 0
+      ? ['firestore.indexes.json would fail in production.', ...faults].join(
+          '\n',
+        )
+      : `firestore.indexes.json serves all ${used.length} kinds of query that ran.`,
+  );
+  return faults.length === 0;
 }
 
 async function main() {
@@ -54,6 +70,7 @@ async function main() {
       '--forceExit',
     ),
     await passes('playwright', 'test'),
+    await everyQueryHasItsIndex().catch(console.error),
   ];
   await stack.stop();
   process.exit(results.every(Boolean) ? 0 : 1);
