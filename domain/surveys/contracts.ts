@@ -31,7 +31,12 @@ export const questionForm = z
     prompt: requiredText(SURVEY_LIMITS.prompt),
     required: z.boolean(),
     /** One on each line. */
-    choices: z.string(),
+    choices: z
+      .string()
+      .max(
+        TEXT_LIMITS.paragraph,
+        t('validation.tooLong', { max: TEXT_LIMITS.paragraph }),
+      ),
     lowLabel: optionalText(SURVEY_LIMITS.choice),
     highLabel: optionalText(SURVEY_LIMITS.choice),
   })

@@ -73,6 +73,7 @@ export const validation = {
   skippedTime: 'That time does not exist in {{zone}}: the clocks go forward.',
   wholeNumber: 'Enter a whole number from {{min}} to {{max}}.',
   id: 'That is not a valid reference.',
+  malformed: 'The server cannot use this value. Update the app and try again.',
   checkFields: 'Check the fields marked in red.',
 };
 

@@ -18,7 +18,7 @@ export interface Identity {
 
 export interface Steps<Input, Permit, Prepared, Result> {
   /** For an export: it changes nothing, so a repeat runs again and its result is not kept. */
-  repeatable?: boolean;
+  repeatable?: true | ((result: Result) => boolean);
   /** Slow or outside work, done once the caller is allowed and before the transaction. */
   prepare?(context: Permit & { input: Input }): Promise<Prepared>;
   run(
@@ -56,7 +56,11 @@ export function parse<Schema extends z.ZodType>(
   schema: Schema,
   value: unknown,
 ): z.output<Schema> {
-  const parsed = schema.safeParse(value);
+  const parsed = schema.safeParse(value, {
+    // For the faults that no form can make, and so no schema words.
+    error: ({ input }) =>
+      t(input === undefined ? 'validation.required' : 'validation.malformed'),
+  });
   if (parsed.success) return parsed.data;
   const [{ message, path }] = parsed.error.issues;
   throw new Refusal(message, {
@@ -117,7 +121,7 @@ export function buildAction<Schema extends z.ZodType, Result, Permit, Prepared>(
       if ('receipt' in admission)
         return replay<Result>(admission.receipt, contract.name);
       const result = await run({ ...admission.permit, input, prepared, work });
-      if (repeatable) return result;
+      if (repeatable === true || repeatable?.(result)) return result;
       work.set('receipts', {
         id: receiptId,
         userId,

@@ -1,3 +1,4 @@
+import { membershipId } from '@domain/ids';
 import { scheduleOf, type MeetingDetails } from '@domain/meetings/details';
 import { inviteesOf } from '@domain/meetings/invitees';
 import type { Meeting } from '@domain/meetings/records';
@@ -23,6 +24,10 @@ export async function checkDetails(
   if (committeeId)
     await reader.requireOnBoard('committees', committeeId, boardId);
   const invitees = inviteesOf(details, await activeMembers(reader, boardId));
+  // Someone who left while the editor was open is left out; a stranger is refused.
+  for (const userId of [...details.attendeeIds, ...details.guestUserIds])
+    if (!invitees.attendeeIds.includes(userId))
+      await reader.require('memberships', membershipId(boardId, userId));
   if (invitees.attendeeIds.length === 0)
     throw new Refusal(t('meetings.errors.nobodyInvited'), {
       field: 'attendeeIds',

@@ -5,8 +5,7 @@ import { acceptInvitation } from './invitations';
 import { profileWith, reclaimAddress } from './logins';
 
 export const openInvitationAction = publicAction(openInvitation, {
-  // A receipt would keep the person's name where a deletion cannot find it.
-  repeatable: true,
+  repeatable: ({ joined }) => !joined,
   async prepare({ input }) {
     const welcome = await withCode('join', input, async (work, id) => {
       const { boardId, role, fullName } = await work.require('invitations', id);
@@ -17,7 +16,8 @@ export const openInvitationAction = publicAction(openInvitation, {
         boardName: name,
         companyName,
         role,
-        fullName,
+        // A receipt would keep the name where a deletion cannot find it.
+        fullName: user ? null : fullName,
         joined: user !== null,
       };
     });

@@ -13,7 +13,7 @@ export const saveSurveyAction = boardAction(saveSurvey, {
   allow: 'admin',
   target: (reader, input) =>
     input.surveyId
-      ? reader.require('surveys', input.surveyId)
+      ? reader.requireOnBoard('surveys', input.surveyId, input.boardId)
       : namedBoard(reader, input),
   audit: ({ input }) => input.title,
   async run({ work, boardId, input: { surveyId, publish, ...fields } }) {
