@@ -22,7 +22,11 @@ module.exports = {
   testTimeout: 90_000,
   projects: [
     { ...project('unit', ['unit'], ES_MODULES), transform },
-    { ...project('server', ['rules', 'server'], ES_MODULES), transform },
+    {
+      ...project('server', ['rules', 'server'], ES_MODULES),
+      transform,
+      setupFiles: ['<rootDir>/test/support/stack.ts'],
+    },
     {
       ...project('phone', ['phone'], `${ES_MODULES}|${PHONE_MODULES}`),
       preset: '@react-native/jest-preset',
