@@ -7,6 +7,7 @@ import {
   setDoc,
   setLogLevel,
 } from 'firebase/firestore/lite';
+import type { Thread } from '@domain/discussion/records';
 import { newId } from '@domain/ids';
 import { HOST, PROJECT } from '../../dev/addresses';
 import { storeComment } from '../../dev/fixtures/discussion';
@@ -49,7 +50,7 @@ export async function addPhoto(person: Person) {
 export const addComment = (
   { boardId }: TestBoard,
   person: Person,
-  thread,
+  thread: Thread,
   text: string,
 ) =>
   storeComment({
@@ -63,6 +64,7 @@ export const addComment = (
 export const announce = ({ admin, boardId }: TestBoard, changes = {}) =>
   postAnnouncementAction.perform(admin.identity, {
     boardId,
+    committeeId: null,
     title: 'Away day',
     text: 'Bring boots.',
     ...changes,

@@ -2,8 +2,9 @@ import './stack';
 import { blankQuestion, blankSurvey } from '@domain/surveys/startingPoints';
 import { answerSurveyAction } from '../../functions/src/surveys/answerSurvey';
 import { saveSurveyAction } from '../../functions/src/surveys/saveSurvey';
+import type { Person, TestBoard } from './world';
 
-export const surveyForm = (board, changes = {}) => ({
+export const surveyForm = (board: TestBoard, changes = {}) => ({
   ...blankSurvey(board.boardId, 'Europe/London', Date.now()),
   title: 'How are we doing?',
   asked: 'everyone',
@@ -19,7 +20,7 @@ export const surveyForm = (board, changes = {}) => ({
   ...changes,
 });
 
-export async function openSurvey(board, changes = {}) {
+export async function openSurvey(board: TestBoard, changes = {}) {
   return (
     await saveSurveyAction.perform(
       board.admin.identity,
@@ -28,7 +29,7 @@ export async function openSurvey(board, changes = {}) {
   ).surveyId;
 }
 
-export const answer = (person, surveyId, point = 4, text = '') =>
+export const answer = (person: Person, surveyId: string, point = 4, text = '') =>
   answerSurveyAction.perform(person.identity, {
     surveyId,
     answers: { qScale: [point - 1], qText: text },

@@ -120,9 +120,10 @@ export function tourOf(ids: TourIds): Stop[] {
 }
 
 /** Calls a method of the first screen's `navigation` prop, found in React's tree. */
-function steer(page: Page, method: string, ...inputs: unknown[]) {
+export function steer(page: Page, method: string, ...inputs: unknown[]) {
   return page.evaluate(
     call => {
+      performance.mark('steered');
       const root = document.getElementById('root');
       const key = Object.keys(root).find(name =>
         name.startsWith('__reactContainer'),
