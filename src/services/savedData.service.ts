@@ -42,10 +42,28 @@ export function createSavedData(memory: DeviceMemory): SavedData {
     defaultOptions: { queries: { gcTime: Infinity, staleTime: Infinity } },
   });
 
-  function write(key: string, source: Source, data: SourceData): void {
-    queryClient.setQueryData([key], data);
+  /** What the device holds, so that nothing is parsed twice or written again unchanged. */
+  const persisted = new Map<string, Saved>();
+
+  function load(key: string): Saved | undefined {
+    const saved = persisted.get(key) ?? memory.read<Saved>(key);
+    if (saved) persisted.set(key, saved);
+    return saved;
+  }
+
+  function write(key: string, source: Source, latest: SourceData): void {
+    // The cache keeps its own copy of whatever is equal.
+    queryClient.setQueryData([key], latest);
+    const data = queryClient.getQueryData<SourceData>([key]) ?? null;
+    if (persisted.get(key)?.data === data) return;
+    if (memory.write(key, { source, data })) persisted.set(key, { source, data });
     // An outdated copy could show a title that is now hidden.
-    if (!memory.write(key, { source, data })) memory.remove(key);
+    else remove(key);
+  }
+
+  function remove(key: string): void {
+    persisted.delete(key);
+    memory.remove(key);
   }
 
   function revise(
@@ -53,7 +71,7 @@ export function createSavedData(memory: DeviceMemory): SavedData {
     change: (saved: Saved, key: string) => SourceData,
   ): void {
     for (const key of memory.keysUnder(folder)) {
-      const saved = memory.read<Saved>(key);
+      const saved = load(key);
       if (!saved?.source) continue;
       const data = change(saved, key);
       if (data !== saved.data) write(key, saved.source, data);
@@ -65,11 +83,11 @@ export function createSavedData(memory: DeviceMemory): SavedData {
     write,
     read: key =>
       queryClient.getQueryData<SourceData>([key]) ??
-      memory.read<Saved>(key)?.data,
+      load(key)?.data,
     allOf: (scope, collection) =>
       memory
         .keysUnder(`${recordsIn(scope)}/${collection}`)
-        .flatMap(key => memory.read<Saved>(key)?.data ?? []),
+        .flatMap(key => load(key)?.data ?? []),
     absorb(entry) {
       const folder = `${recordsIn(scopeOf(entry.userId, entry.record.boardId))}/${entry.collection}`;
       revise(folder, ({ source, data }) => withUnsent(source, data, [entry]));
@@ -89,7 +107,7 @@ export function createSavedData(memory: DeviceMemory): SavedData {
       });
     },
     purge(scope) {
-      memory.keysUnder(scope).forEach(memory.remove);
+      memory.keysUnder(scope).forEach(remove);
       queryClient.removeQueries({
         predicate: ({ queryKey }) =>
           String(queryKey[0]).startsWith(`${scope}/`),

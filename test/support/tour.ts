@@ -124,11 +124,10 @@ export function steer(page: Page, method: string, ...inputs: unknown[]) {
   return page.evaluate(
     call => {
       performance.mark('steered');
-      const root = document.getElementById('root');
-      const key = Object.keys(root).find(name =>
-        name.startsWith('__reactContainer'),
-      );
-      const fibers = [root[key].stateNode.current];
+      const [[, container]] = Object.entries<any>(
+        document.getElementById('root') ?? {},
+      ).filter(([name]) => name.startsWith('__reactContainer'));
+      const fibers = [container.stateNode.current];
       for (const { memoizedProps, child, sibling } of fibers) {
         if (memoizedProps?.route && memoizedProps.navigation)
           return memoizedProps.navigation[call.method](...call.inputs);
@@ -160,7 +159,7 @@ export async function registeredScreens(page: Page): Promise<string[]> {
   const { routeNames, routes } = await steer(page, 'getState');
   return [
     ...routes[0].state.routeNames,
-    ...routeNames.filter(name => name !== 'Tabs'),
+    ...routeNames.filter((name: string) => name !== 'Tabs'),
   ];
 }
 

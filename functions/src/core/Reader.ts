@@ -51,6 +51,8 @@ const toRecord = <Item>(snapshot: DocumentSnapshot): Item =>
 /** Typed reads, inside a transaction when given one. */
 export class Reader {
   private readonly within: Transaction | undefined;
+  private readonly unsent: DocumentReference[] = [];
+  private nextReply = Promise.resolve<DocumentSnapshot[]>([]);
 
   constructor(within?: Transaction) {
     this.within = within;
@@ -63,7 +65,7 @@ export class Reader {
   ): Promise<Collections[Name] | null> {
     const target = reference(name, id, parentId);
     const snapshot = await (this.within
-      ? this.within.get(target)
+ ? this.getWithOthers(this.within, target)
       : target.get());
     return snapshot.exists ? toRecord<Collections[Name]>(snapshot) : null;
   }
@@ -96,6 +98,19 @@ export class Reader {
     const query = queryOf(name, selection);
     const { docs } = await (this.within ? this.within.get(query) : query.get());
     return docs.map(snapshot => toRecord<Collections[Name]>(snapshot));
+  }
+
+  /** Records that are asked for together, such as one for each member, cost one round trip. */
+  private async getWithOthers(
+    transaction: Transaction,
+    target: DocumentReference,
+  ): Promise<DocumentSnapshot> {
+    const index = this.unsent.push(target) - 1;
+    if (index === 0)
+      this.nextReply = Promise.resolve().then(() =>
+        transaction.getAll(...this.unsent.splice(0)),
+      );
+    return (await this.nextReply)[index];
   }
 }
 
