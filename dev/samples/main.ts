@@ -12,24 +12,19 @@ import { sampleReader } from './reader';
 import { sampleSurveys } from './surveys';
 import { sampleTravel } from './travel';
 
-/** Each step may use what the earlier ones made. */
-const STEPS = [
-  samplePeople,
-  sampleMeetings,
-  sampleDocuments,
-  sampleAgendas,
-  sampleTravel,
-  sampleActionItems,
-  sampleReader,
-  sampleSurveys,
-  sampleDecisions,
-  sampleMinutes,
-  sampleDiscussion,
-  sampleAccount,
-];
+/** Each of these steps uses what the one before it made. */
+async function sampleBusiness(): Promise<void> {
+  await sampleMeetings();
+  await Promise.all([sampleDocuments(), sampleTravel()]);
+  await Promise.all([sampleAgendas(), sampleReader()]);
+  await Promise.all([sampleActionItems(), sampleDecisions()]);
+  await Promise.all([sampleMinutes(), sampleDiscussion()]);
+}
 
 async function main(): Promise<void> {
-  for (const step of STEPS) await step();
+  await samplePeople();
+  await Promise.all([sampleBusiness(), sampleSurveys()]);
+  await sampleAccount();
   process.exit();
 }
 

@@ -1,9 +1,12 @@
 import { membershipId } from '@domain/ids';
 import type { DirectoryCard } from '@domain/people/records';
 import { t } from '@domain/text';
+import { savedKey } from '@services/savedData.service';
 import type { Live } from '@typings/live';
 import type { ListSource, RecordSource } from '@typings/source';
+import { mapLive } from '@utils/live';
 import { useRecord, useRecords } from './useLive';
+import { useServices } from './useServices';
 import { useMembership, useSession } from './useSession';
 
 const cardOf = (
@@ -28,13 +31,33 @@ export function useCard(userId: string | null): Live<DirectoryCard | null> {
   return useRecord(boardId && userId ? cardOf(boardId, userId) : null);
 }
 
-/** Like `useNameOf`, but reads only these people's cards and not the whole directory. */
-export function useNamesOf(userIds: string[]): (userId: string) => string {
-  const { boardId } = useMembership();
+/** Reads only these people's cards. Until they come, and offline, a saved directory stands in. */
+export function useCardsOf(userIds: string[]): Live<DirectoryCard[]> {
+  const { saved } = useServices();
+  const { boardId, userId } = useMembership();
   const wanted = [...new Set(userIds)];
-  const { data } = useRecords(wanted.map(userId => cardOf(boardId, userId)));
-  return userId =>
-    data
-      ? (data[wanted.indexOf(userId)]?.fullName ?? t('common.formerMember'))
-      : '…';
+  const cards = mapLive(
+    useRecords(wanted.map(id => cardOf(boardId, id))),
+    found => found.filter(card => card !== null),
+  );
+  if (cards.status === 'ready') return cards;
+  const directory = saved.read(savedKey(userId, directoryOf(boardId))) ?? [];
+  const data = (directory as DirectoryCard[]).filter(card =>
+    wanted.includes(card.userId),
+  );
+  return data.length === wanted.length
+    ? { ...cards, status: 'ready', data }
+    : cards;
 }
+
+export function namesFrom(
+  cards: DirectoryCard[] | undefined,
+): (userId: string) => string {
+  const names = new Map(cards?.map(card => [card.userId, card.fullName]));
+  return userId =>
+    cards ? (names.get(userId) ?? t('common.formerMember')) : '…';
+}
+
+/** Like `useNameOf`, without reading the whole directory. */
+export const useNamesOf = (userIds: string[]): ((userId: string) => string) =>
+  namesFrom(useCardsOf(userIds).data);

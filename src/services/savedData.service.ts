@@ -56,12 +56,9 @@ export function createSavedData(memory: DeviceMemory): SavedData {
     queryClient.setQueryData([key], latest);
     const data = queryClient.getQueryData<SourceData>([key]) ?? null;
     if (persisted.get(key)?.data === data) return;
-    if (memory.write(key, { source, data })) persisted.set(key, { source, data });
+    persisted.set(key, { source, data });
+    if (memory.write(key, { source, data })) return;
     // An outdated copy could show a title that is now hidden.
-    else remove(key);
-  }
-
-  function remove(key: string): void {
     persisted.delete(key);
     memory.remove(key);
   }
@@ -81,9 +78,7 @@ export function createSavedData(memory: DeviceMemory): SavedData {
   return {
     queryClient,
     write,
-    read: key =>
-      queryClient.getQueryData<SourceData>([key]) ??
-      load(key)?.data,
+    read: key => queryClient.getQueryData<SourceData>([key]) ?? load(key)?.data,
     allOf: (scope, collection) =>
       memory
         .keysUnder(`${recordsIn(scope)}/${collection}`)
@@ -107,7 +102,8 @@ export function createSavedData(memory: DeviceMemory): SavedData {
       });
     },
     purge(scope) {
-      memory.keysUnder(scope).forEach(remove);
+      persisted.clear();
+      memory.keysUnder(scope).forEach(memory.remove);
       queryClient.removeQueries({
         predicate: ({ queryKey }) =>
           String(queryKey[0]).startsWith(`${scope}/`),

@@ -29,7 +29,12 @@ export async function openSurvey(board: TestBoard, changes = {}) {
   ).surveyId;
 }
 
-export const answer = (person: Person, surveyId: string, point = 4, text = '') =>
+export const answer = (
+  person: Person,
+  surveyId: string,
+  point = 4,
+  text = '',
+) =>
   answerSurveyAction.perform(person.identity, {
     surveyId,
     answers: { qScale: [point - 1], qText: text },

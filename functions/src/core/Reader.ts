@@ -65,7 +65,7 @@ export class Reader {
   ): Promise<Collections[Name] | null> {
     const target = reference(name, id, parentId);
     const snapshot = await (this.within
- ? this.getWithOthers(this.within, target)
+      ? this.getWithOthers(this.within, target)
       : target.get());
     return snapshot.exists ? toRecord<Collections[Name]>(snapshot) : null;
   }

@@ -15,7 +15,7 @@ import type {
   DeclarationSubject,
 } from '@domain/decisions/records';
 import { useAction, useTask } from '@hooks/useAction';
-import { useColleagues, useNameOf } from '@hooks/useDirectory';
+import { namesFrom, useCardsOf } from '@hooks/useCard';
 import { useDeclarations } from '@hooks/useInterests';
 import { useIsRecordLocked } from '@hooks/useRollCall';
 import { useMembership } from '@hooks/useSession';
@@ -32,9 +32,11 @@ export function DeclarationsSection({
 }: DeclarationsSectionProps): ReactElement {
   const { t } = useTranslation();
   const me = useMembership();
-  const nameOf = useNameOf();
-  const people = useColleagues().data ?? [];
   const declarations = useDeclarations(subject, meetingId);
+  const people = useCardsOf(
+    declarations.data?.map(({ userId }) => userId) ?? [],
+  ).data;
+  const nameOf = namesFrom(people);
   const locked = useIsRecordLocked(meetingId);
   const remove = useAction(removeDeclaration);
   const { run } = useTask();
@@ -44,7 +46,7 @@ export function DeclarationsSection({
 
   function rowOf({ id, userId, nature, recused }: Declaration): ReactElement {
     const name = nameOf(userId);
-    const role = people.find(person => person.userId === userId)?.role;
+    const role = people?.find(person => person.userId === userId)?.role;
     const askToRemove = (): Promise<boolean> =>
       run(() => remove({ declarationId: id }), {
         ask: {

@@ -5,7 +5,7 @@ import { Banner } from '@components/common/Banner';
 import { Inline } from '@components/common/Layout';
 import { useFeedback } from '@components/modals/FeedbackProvider';
 import { bothTexts } from '@domain/minutes/edits';
-import { useNameOf } from '@hooks/useDirectory';
+import { useNamesOf } from '@hooks/useCard';
 import type { MinutesText, SavedText } from '@hooks/useMinutesText';
 
 export type OvertakenBannerProps = { theirs: SavedText; mine: MinutesText };
@@ -17,7 +17,7 @@ export function OvertakenBanner({
 }: OvertakenBannerProps): ReactElement {
   const { t } = useTranslation();
   const { confirm } = useFeedback();
-  const nameOf = useNameOf();
+  const nameOf = useNamesOf(theirs.savedBy ? [theirs.savedBy] : []);
 
   async function replace(): Promise<void> {
     const question = t('minutes.editor.replaceQuestion', {

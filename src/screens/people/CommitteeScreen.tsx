@@ -8,7 +8,7 @@ import { Scroller } from '@components/common/Scroller';
 import { deleteCommittee } from '@domain/people/contracts';
 import { useAction, useTask } from '@hooks/useAction';
 import { useBoard, useCommittee } from '@hooks/useBoard';
-import { useColleagues } from '@hooks/useDirectory';
+import { useColleaguesAmong } from '@hooks/useDirectory';
 import { useIsAdmin } from '@hooks/useSession';
 import { Page } from '@screens/shared/Page';
 import type { ScreenProps } from '@typings/routes';
@@ -22,11 +22,14 @@ export function CommitteeScreen({
   const { t } = useTranslation();
   const { committeeId } = route.params;
   const isAdmin = useIsAdmin();
+  const liveCommittee = useCommittee(committeeId);
   const details = mapLive(
     allLive({
       board: useBoard(),
-      committee: useCommittee(committeeId),
-      colleagues: useColleagues(),
+      committee: liveCommittee,
+      colleagues: useColleaguesAmong(
+        liveCommittee.data?.seats.map(({ userId }) => userId) ?? [],
+      ),
     }),
     ({ board, committee, colleagues }) =>
       board && committee && { board, committee, colleagues },

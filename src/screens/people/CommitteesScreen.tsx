@@ -6,7 +6,7 @@ import { LiveList } from '@components/common/LiveList';
 import { RowCard } from '@components/common/RowCard';
 import { Tag } from '@components/common/Tag';
 import { useCommittees } from '@hooks/useBoard';
-import { useNameOf } from '@hooks/useDirectory';
+import { useNamesOf } from '@hooks/useCard';
 import { useMembership } from '@hooks/useSession';
 import { Page } from '@screens/shared/Page';
 import type { ScreenProps } from '@typings/routes';
@@ -17,7 +17,9 @@ export function CommitteesScreen({
   const { t } = useTranslation();
   const { role, committeeIds } = useMembership();
   const committees = useCommittees();
-  const nameOf = useNameOf();
+  const nameOf = useNamesOf(
+    committees.data?.flatMap(({ chairUserId }) => chairUserId ?? []) ?? [],
+  );
   return (
     <Page title={t('people.committees.title')}>
       <LiveList
