@@ -14,7 +14,8 @@ export async function mailTo(address: string) {
     const source = await readFile(`${folder}/${name}`, 'utf8');
     if (!source.includes(address)) continue;
     const mail = await simpleParser(source);
-    if (mail.to?.value.some(to => to.address === address))
+    const recipients = [mail.to ?? []].flat().flatMap(({ value }) => value);
+    if (recipients.some(to => to.address === address))
       found.push({
         ...mail,
         arrivedAt: (await stat(`${folder}/${name}`)).mtimeMs,

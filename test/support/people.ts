@@ -16,7 +16,7 @@ export async function codeMailedTo(
   const earlier = await mailTo(address);
   await steps();
   const mails = await waitForMail(address, earlier.length + 1);
-  return /Your code: (\d+)/.exec(mails.at(-1).text)[1];
+  return /Your code: (\d+)/.exec(mails.at(-1)?.text ?? '')?.[1] as string;
 }
 
 /** Invites an address, and reads the code from its mail. */

@@ -9,6 +9,7 @@ import { Sheet } from '@components/modals/Sheet';
 import type { AuditFilter } from '@domain/account/audit';
 import { SUBJECTS } from '@domain/contract';
 import { useCards } from '@hooks/useDirectory';
+import { personOption } from '@screens/people/personOption';
 
 export type AuditFilterSheetProps = {
   filter: AuditFilter;
@@ -24,9 +25,8 @@ export function AuditFilterSheet({
   const { t } = useTranslation(undefined, { keyPrefix: 'account.auditLog' });
   const { control, getValues } = useForm({ defaultValues: filter });
   const people = (useCards().data ?? [])
-    .flatMap(({ userId, fullName, title }) =>
-      fullName ? [{ value: userId, label: fullName, detail: title }] : [],
-    )
+    .filter(({ fullName }) => fullName)
+    .map(personOption)
     .sort((a, b) => a.label.localeCompare(b.label));
   const areas = SUBJECTS.map(value => ({ value, label: t(`areas.${value}`) }));
 

@@ -7,6 +7,7 @@ import { updateMember } from '@domain/people/contracts';
 import type { DirectoryCard } from '@domain/people/records';
 import { useAction, useTask } from '@hooks/useAction';
 import type { Handover } from '@hooks/useDeletion';
+import { personOption } from '@screens/people/personOption';
 
 export type HandoverCardProps = Handover;
 
@@ -46,11 +47,7 @@ export function HandoverCard({
         <OptionSheet
           title={t('successorOf', { board: board.name })}
           options={successors
-            .map(card => ({
-              value: card.userId,
-              label: card.fullName ?? '',
-              detail: card.title,
-            }))
+            .map(personOption)
             .sort((a, b) => a.label.localeCompare(b.label))}
           chosen={[]}
           onPress={appoint}

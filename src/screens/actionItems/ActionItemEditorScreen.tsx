@@ -24,6 +24,7 @@ import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useColleagues } from '@hooks/useDirectory';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { useMembership } from '@hooks/useSession';
+import { personOption } from '@screens/people/personOption';
 import { FormPage } from '@screens/shared/FormPage';
 import { PageWhenLoaded } from '@screens/shared/PageWhenLoaded';
 import type { ScreenProps } from '@typings/routes';
@@ -99,11 +100,7 @@ function Editor({ from, item }: EditorProps): ReactElement {
           name="ownerUserId"
           label={t('actionItems.fields.owner')}
           hint={meetingId ? t('actionItems.fields.ownerSees') : undefined}
-          options={colleagues.map(card => ({
-            value: card.userId,
-            label: card.fullName,
-            detail: card.title,
-          }))}
+          options={colleagues.map(personOption)}
         />
         <DateTimeField
           control={control}

@@ -11,6 +11,7 @@ import { useCommittee } from '@hooks/useBoard';
 import { useColleagues, type Colleague } from '@hooks/useDirectory';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { useMembership } from '@hooks/useSession';
+import { personOption } from '@screens/people/personOption';
 import { FormPage } from '@screens/shared/FormPage';
 import { PageWhenLoaded } from '@screens/shared/PageWhenLoaded';
 import type { ScreenProps } from '@typings/routes';
@@ -51,11 +52,7 @@ function CommitteeForm({
     if (chairLostSeat) setValue('chairUserId', null);
   }, [chairLostSeat, setValue]);
 
-  const people = colleagues.map(card => ({
-    value: card.userId,
-    label: card.fullName,
-    detail: card.title,
-  }));
+  const people = colleagues.map(personOption);
   const chairs = [
     { value: null, label: t('people.committees.noChair') },
     ...people.filter(({ value }) => userIds.includes(value)),

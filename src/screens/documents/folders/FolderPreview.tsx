@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@components/buttons/Button';
 import { Loaded } from '@components/common/Loaded';
 import { Text } from '@components/common/Text';
@@ -11,6 +12,8 @@ import { PaperCard } from './PaperPanes';
 import { Tray } from './Tray';
 
 const SHOWN = 4;
+/** A preview that is loading takes a full one's room, so the list asks only for the folders that fit. */
+const ROOM_UNDER_SPINNER = { height: 250 };
 
 export type FolderPreviewProps = { folder: Folder; subfolders: Folder[] };
 
@@ -35,6 +38,7 @@ export function FolderPreview({
             .map(paper => <PaperCard key={paper.id} paper={paper} />)
         }
       </Loaded>
+      {newest.status === 'loading' && <View style={ROOM_UNDER_SPINNER} />}
       {newest.data && most === 0 && (
         <Text variant="detail" color="secondary" align="center">
           {t('documents.folders.empty')}

@@ -4,26 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@components/common/Card';
 import { Loaded } from '@components/common/Loaded';
 import { Section } from '@components/common/Section';
-import type { Option } from '@components/inputs/Chips';
 import { PickerField } from '@components/inputs/PickerField';
 import { SwitchRow } from '@components/inputs/SwitchRow';
 import type { MeetingValues } from '@domain/meetings/details';
 import { sitsOn } from '@domain/meetings/invitees';
 import { useCommittees } from '@hooks/useBoard';
-import { useColleagues, type Colleague } from '@hooks/useDirectory';
+import { useColleagues } from '@hooks/useDirectory';
+import { personOption } from '@screens/people/personOption';
 import { allLive } from '@utils/live';
 
 export type PeopleFieldsProps = { form: UseFormReturn<MeetingValues> };
-
-export const personOption = ({
-  userId,
-  fullName,
-  title,
-}: Colleague): Option<string> => ({
-  value: userId,
-  label: fullName,
-  detail: title,
-});
 
 export function PeopleFields({
   form: { control, setValue },
