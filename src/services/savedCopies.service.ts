@@ -4,6 +4,7 @@ import type { Membership } from '@domain/people/records';
 import { savedKey } from './savedData.service';
 import { scopeOf } from './scope';
 import type { Services } from './services';
+import { purgeClosedThreads } from './threads.service';
 
 /** A PDF or a part of its text, on this device. */
 export interface SavedFile {
@@ -85,6 +86,7 @@ export async function purgeLostCopies(
   const paperIds = openedIds(services, membership, 'documents');
   const files = await savedPaperFiles(services, scopeOf(userId, boardId));
   await Promise.all([
+    purgeClosedThreads(services, membership),
     ...[...new Set([...paperIds, ...files.map(file => file.documentId)])].map(
       id =>
         checkPaper(

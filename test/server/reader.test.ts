@@ -1,3 +1,4 @@
+import '../support/stack';
 import { newAnnotation } from '@domain/reader/annotations';
 import { remindToReadContract } from '@domain/reader/contracts';
 import { storeReading } from '../../dev/fixtures/reader';

@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  GestureDetector,
-  useSimultaneousGestures,
-} from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { PEN_WIDTH } from '@domain/reader/ink';
 import { usePlatform } from '@hooks/usePlatform';
 import { leafKey, type Leaf, type ReadingPlace } from '@hooks/useReadingPlace';
@@ -36,10 +33,7 @@ export function Stage({
   const { InkPad } = usePlatform();
   const { tool } = marking;
   const moving = useMoveGestures(place, zoom, tool && tool !== 'note' ? 2 : 1);
-  const gesture = useSimultaneousGestures(
-    moving.gesture,
-    useToolGestures(marking, zoom),
-  );
+  const gesture = useToolGestures(marking, zoom, moving.gesture);
 
   return (
     <GestureDetector gesture={gesture}>

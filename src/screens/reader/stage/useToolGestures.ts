@@ -2,6 +2,7 @@ import {
   useCompetingGestures,
   useExclusiveGestures,
   usePanGesture,
+  useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -13,10 +14,11 @@ import type { Zoom } from './useZoom';
 const DOUBLE_TAP_ZOOM = 2.5;
 const TAP_SLOP = 8;
 
-/** Taps, double taps, and the drag of a highlighter or eraser. */
+/** Adds taps, double taps, and the drag of a highlighter or eraser to the gestures that move the page. */
 export function useToolGestures(
   { tool, tap, drag, drop }: Marking,
   { scale, zoomTo }: Zoom,
+  moving: ReturnType<typeof useSimultaneousGestures>,
 ): ReturnType<typeof useCompetingGestures> {
   const start = useSharedValue<Point>({ x: 0, y: 0 });
 
@@ -43,8 +45,9 @@ export function useToolGestures(
     onActivate: ({ x, y }) => scheduleOnRN(tap, { x, y }),
   });
 
+  // Taps give way to every movement, or an even pinch would also count as one.
   return useCompetingGestures(
-    stroke,
+    useSimultaneousGestures(moving, stroke),
     useExclusiveGestures(doubleTap, singleTap),
   );
 }

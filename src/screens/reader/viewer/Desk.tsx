@@ -1,4 +1,10 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Box } from '@domain/documents/pageText';
 import { boundsOf } from '@domain/reader/geometry';
@@ -53,6 +59,8 @@ export function Desk({
   const [shownKey, setShownKey] = useState('');
   const [failedKey, setFailedKey] = useState('');
   const [trayHidden, setTrayHidden] = useState(false);
+  // The tray is built while the renderer is already at work on the first page.
+  const trayDue = useDeferredValue(true, false);
   const watermark = useWatermark();
   const zoom = useZoom(key, useFittedPage(place, stage), stage);
   const marking = useMarking({
@@ -116,7 +124,7 @@ export function Desk({
         documentId={paper.id}
         hint={marking.tool && t(`reader.tools.hints.${marking.tool}`)}
       />
-      {!trayHidden && (
+      {trayDue && !trayHidden && (
         <ToolTray
           place={place}
           zoom={zoom}
