@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   get,
   useForm,
@@ -10,6 +10,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
+import { mergedEdit } from '@domain/mergedEdit';
 import { t } from '@domain/text';
 import { useExplain } from './useAction';
 
@@ -28,6 +29,8 @@ export interface SchemaForm<
 interface Options<Values extends FieldValues, Parsed, Result> {
   schema: z.ZodType<Parsed, Values>;
   defaults: NoInfer<Values>;
+  /** The defaults follow a record that others may edit meanwhile. Saving keeps their changes too. */
+  shared?: boolean;
   /** A server action takes `values`, as typed, and parses them again with the same schema. */
   save(values: NoInfer<Values>, parsed: NoInfer<Parsed>): Promise<Result>;
   onSaved?(result: Result): void;
@@ -37,6 +40,7 @@ interface Options<Values extends FieldValues, Parsed, Result> {
 export function useSchemaForm<Values extends FieldValues, Parsed, Result>({
   schema,
   defaults,
+  shared,
   save,
   onSaved,
 }: Options<Values, Parsed, Result>): SchemaForm<Values> {
@@ -55,6 +59,14 @@ export function useSchemaForm<Values extends FieldValues, Parsed, Result>({
   useEffect(() => {
     if (outcome) finish(outcome.result);
   }, [outcome]);
+
+  const caughtUpWith = useRef(defaults);
+  function takeInOthersChanges(): void {
+    const merged = mergedEdit(caughtUpWith.current, form.getValues(), defaults);
+    caughtUpWith.current = defaults;
+    for (const [name, value] of Object.entries(merged))
+      form.setValue(name as Path<Values>, value);
+  }
 
   const submit = form.handleSubmit(
     async values => {
@@ -81,7 +93,10 @@ export function useSchemaForm<Values extends FieldValues, Parsed, Result>({
   const { isSubmitting, isDirty, submitCount } = form.formState;
   return {
     ...form,
-    submit: () => submit(),
+    submit() {
+      if (shared) takeInOthersChanges();
+      return submit();
+    },
     failure,
     saving: isSubmitting,
     tries: submitCount,

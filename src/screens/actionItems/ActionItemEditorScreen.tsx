@@ -48,6 +48,7 @@ function Editor({ from, item }: EditorProps): ReactElement {
 
   const form = useSchemaForm({
     schema: actionItemFields.omit({ agendaItemId: true }),
+    shared: item !== undefined,
     defaults: {
       title: item?.title ?? '',
       details: item?.details ?? '',

@@ -41,6 +41,7 @@ export function ResolutionForm({
   const save = useAction(saveResolution);
   const form = useSchemaForm({
     schema: saveResolution.input,
+    shared: draft !== null,
     defaults: {
       boardId: board.id,
       resolutionId: draft?.id ?? '',

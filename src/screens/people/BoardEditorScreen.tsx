@@ -42,6 +42,7 @@ function BoardForm({
     : present;
   const form = useSchemaForm({
     schema: updateBoard.input,
+    shared: !creating,
     defaults: {
       boardId: id,
       board: { ...details, quorum: String(quorum ?? '') },

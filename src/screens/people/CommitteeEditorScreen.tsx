@@ -34,6 +34,7 @@ function CommitteeForm({
   const { boardId } = useMembership();
   const form = useSchemaForm({
     schema: saveCommittee.input,
+    shared: true,
     defaults: {
       boardId,
       committeeId: committee?.id ?? null,

@@ -19,6 +19,7 @@ export function MemberSheet({
   const { boardId, userId, role, title, votes } = person;
   const form = useSchemaForm({
     schema: updateMember.input,
+    shared: true,
     defaults: { boardId, userId, role, title, votes },
     save: useAction(updateMember),
     onSaved: onClose,

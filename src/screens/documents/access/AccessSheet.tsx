@@ -20,6 +20,7 @@ export function AccessSheet({
   const exposure = useExposureQuestion();
   const form = useSchemaForm({
     schema: accessForm,
+    shared: true,
     defaults: { access: choiceOf(paper) },
     save: ({ access }) =>
       exposure.askingIfNeeded(paper.title, earlierVersions =>

@@ -16,6 +16,7 @@ export function PaperSheet({ paper, onClose }: PaperSheetProps): ReactElement {
   const { id, title, folderId, meetingId, minutesAccess } = paper;
   const form = useSchemaForm({
     schema: editPaper.input,
+    shared: true,
     defaults: { documentId: id, title, folderId, meetingId: meetingId ?? '' },
     save: useAction(editPaper),
     onSaved: onClose,

@@ -39,6 +39,7 @@ function ItemForm({
   const { data: people = [] } = useColleagues();
   const form = useSchemaForm({
     schema: agendaItemDetails,
+    shared: true,
     defaults: {
       title: item?.title ?? '',
       presenterUserId: item?.presenterUserId ?? null,

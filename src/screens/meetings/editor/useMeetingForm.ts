@@ -63,6 +63,7 @@ export function useMeetingForm({
 
   const form = useSchemaForm({
     schema: meetingDetails,
+    shared: editing !== undefined,
     defaults: initial,
     save: store,
     onSaved({ meetingId, publish }) {
