@@ -36,11 +36,16 @@ export function grantsOf({
 export function paperAudience(
   paper: Pick<
     Paper,
-    'accessCommitteeIds' | 'visibleToLeaders' | 'withdrawn' | 'heldForDraft'
+    | 'accessCommitteeIds'
+    | 'visibleToLeaders'
+    | 'withdrawn'
+    | 'heldForDraft'
+    | 'minutesAccess'
   >,
   presenterIds: string[],
 ): string[] {
   if (paper.withdrawn || paper.heldForDraft) return [];
+  if (paper.minutesAccess) return paper.minutesAccess.audience;
   if (paper.accessCommitteeIds.length > 0)
     return paper.accessCommitteeIds.map(committeeGrant);
   return [
@@ -49,6 +54,10 @@ export function paperAudience(
     ...new Set(presenterIds.map(userGrant)),
   ];
 }
+
+/** A committee, or the whole board when there is none. */
+export const bodyAudience = (committeeId: string | null): string[] =>
+  committeeId ? [committeeGrant(committeeId)] : [EVERY_MEMBER, EVERY_LEADER];
 
 export function meetingAudience({
   status,
@@ -61,9 +70,10 @@ export function meetingAudience({
 >): string[] {
   // A draft that is cancelled was never published, and stays hidden.
   if (status === 'draft' || publishedAt === null) return [];
-  return committeeId
-    ? [committeeGrant(committeeId), ...guestUserIds.map(userGrant)]
-    : [EVERY_MEMBER, EVERY_LEADER];
+  return [
+    ...bodyAudience(committeeId),
+    ...(committeeId ? guestUserIds.map(userGrant) : []),
+  ];
 }
 
 /** Whether the person may know that the record exists, and read its title. */
@@ -80,6 +90,24 @@ export function canOpen(viewer: Viewer, record: Restricted): boolean {
   return (
     canSee(viewer, record) &&
     (viewer.role === 'admin' || !record.recusedUserIds?.includes(viewer.userId))
+  );
+}
+
+/** Whether a change to a record may have shut anyone out. */
+export function isNarrower(after: Restricted, before: Restricted): boolean {
+  return (
+    before.audience.some(entry => !after.audience.includes(entry)) ||
+    (after.recusedUserIds ?? []).some(
+      id => !before.recusedUserIds?.includes(id),
+    )
+  );
+}
+
+/** Whether a change to a membership may have hidden anything from that person. */
+export function seesLess(after: Viewer, before: Viewer): boolean {
+  return (
+    (before.role === 'admin' && after.role !== 'admin') ||
+    before.grants.some(grant => !after.grants.includes(grant))
   );
 }
 

@@ -9,3 +9,19 @@ export function toCsv(rows: Cell[][]): string {
     Papa.unparse(rows, { escapeFormulae: /^\s*[=+\-@]|^[\t\r]/ })
   );
 }
+
+export type Column<Entry> = [
+  heading: string,
+  cellOf: (entry: Entry) => Cell | undefined,
+];
+
+/** A row of headings, then a row for each entry. */
+export function tableCsv<Entry>(
+  columns: Column<Entry>[],
+  entries: Entry[],
+): string {
+  return toCsv([
+    columns.map(([heading]) => heading),
+    ...entries.map(entry => columns.map(([, cellOf]) => cellOf(entry) ?? null)),
+  ]);
+}

@@ -44,6 +44,18 @@ export const recordId = z
   .min(1, t('validation.required'))
   .regex(/^(?!__)[\w-]{1,200}$/, t('validation.id'));
 
+export const listOf = <Item extends z.ZodType>(
+  item: Item,
+  max: number,
+): z.ZodArray<Item> =>
+  z
+    .array(item, t('validation.required'))
+    .max(max, t('validation.tooMany', { max }));
+
+/** An id that is given twice counts once. */
+export const idList = (max: number): z.ZodArray<typeof recordId> =>
+  listOf(recordId, max).overwrite(ids => [...new Set(ids)]);
+
 export const emailAddress = trimmed(254)
   .toLowerCase()
   .pipe(

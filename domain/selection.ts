@@ -42,24 +42,24 @@ export type FieldOf<Item> = Extract<keyof Item, string>;
 const fieldOf = (record: object, field: string): unknown =>
   (record as Record<string, unknown>)[field];
 
+export const isSelected = (
+  record: StoredRecord,
+  { where = [] }: Selection,
+): boolean =>
+  where.every(([field, operator, value]) =>
+    OPERATORS[operator](fieldOf(record, field), value),
+  );
+
 /** What a query's results become once some records are written (null deletes one). */
 export function withWrites<Item extends StoredRecord>(
   records: Item[],
   writes: ReadonlyMap<string, Item | null>,
-  { where = [], orderBy, limit }: Selection,
+  { where, orderBy, limit }: Selection,
 ): Item[] {
   if (writes.size === 0) return records;
   const result = records.filter(record => !writes.has(record.id));
-  for (const record of writes.values()) {
-    if (
-      record &&
-      where.every(([field, operator, value]) =>
-        OPERATORS[operator](fieldOf(record, field), value),
-      )
-    ) {
-      result.push(record);
-    }
-  }
+  for (const record of writes.values())
+    if (record && isSelected(record, { where })) result.push(record);
   if (orderBy) {
     const [field, direction] = orderBy;
     const follows = OPERATORS[direction === 'asc' ? '>' : '<'];

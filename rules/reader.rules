@@ -12,9 +12,18 @@
       return page is int && page >= 1 && page <= versionWrittenTo().pageCount;
     }
 
-    function arePagesOfVersion(pages) {
-      return pages is list && pages.size() <= versionWrittenTo().pageCount;
-    }
+    // Rules have no loops, so the list is judged as text. A string such as '1' would be among that text's pieces.
+function areWholeNumbers(values) {
+  let pieces = values.join(',').split(',');
+  return values.join(',').matches('[1-9][0-9]{0,3}(,[1-9][0-9]{0,3})*')
+    && pieces.size() == values.size()
+    && !values.toSet().hasAny(pieces.toSet());
+}
+
+function arePagesOfVersion(pages) {
+  return pages is list && pages.size() <= versionWrittenTo().pageCount
+    && (pages.size() == 0 || areWholeNumbers(pages));
+}
 
     match /annotations/{id} {
       function isAnnotation() {

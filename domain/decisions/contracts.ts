@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { contract } from '../contract';
 import {
   day,
+  idList,
   orBlank,
   recordId,
   requiredText,
@@ -18,11 +19,6 @@ export const DECISION_LIMITS = {
   interests: 200,
   peopleAtOnce: 500,
 } as const;
-
-const listOf = <Item extends z.ZodType>(
-  item: Item,
-  max: number,
-): z.ZodArray<Item> => z.array(item).max(max, t('validation.tooMany', { max }));
 
 const byPerson = <Value extends z.ZodType>(
   value: Value,
@@ -56,7 +52,7 @@ export const saveResolution = contract(
     committeeId: orBlank(recordId).default(null),
     title: requiredText(TEXT_LIMITS.title),
     text: requiredText(DECISION_LIMITS.text),
-    documentIds: listOf(recordId, DECISION_LIMITS.papers).default([]),
+    documentIds: idList(DECISION_LIMITS.papers).default([]),
     threshold: z.enum(THRESHOLDS, t('decisions.errors.threshold')).optional(),
     deadline: orBlank(wallTime).default(null),
   }),

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { contract } from '../contract';
-import { orBlank, recordId, requiredText, TEXT_LIMITS } from '../fields';
-import { t } from '../text';
+import {
+  idList,
+  orBlank,
+  recordId,
+  requiredText,
+  TEXT_LIMITS,
+} from '../fields';
 import { MAX_ACCESS_COMMITTEES, MAX_FILES_AT_ONCE } from './limits';
 
 const oneLine = (max: number): z.ZodString =>
@@ -10,13 +15,7 @@ const oneLine = (max: number): z.ZodString =>
 export const paperTitle = oneLine(TEXT_LIMITS.title);
 
 export const accessFields = {
-  accessCommitteeIds: z
-    .array(recordId)
-    .max(
-      MAX_ACCESS_COMMITTEES,
-      t('validation.tooMany', { max: MAX_ACCESS_COMMITTEES }),
-    )
-    .overwrite(ids => [...new Set(ids)]),
+  accessCommitteeIds: idList(MAX_ACCESS_COMMITTEES),
   visibleToLeaders: z.boolean(),
 };
 
@@ -45,7 +44,7 @@ export const publishUpload = contract(
     ...accessFields,
     earlierVersions,
     /** The papers published just before it from the same form, so that people are told once. */
-    sentWith: z.array(recordId).max(MAX_FILES_AT_ONCE).default([]),
+    sentWith: idList(MAX_FILES_AT_ONCE).default([]),
   }),
 ).returning<{ documentId: string; version: number }>();
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { listOf } from '../fields';
 import { t } from '../text';
 import { accessFields, paperTitle } from './contracts';
 import { MAX_FILES_AT_ONCE } from './limits';
@@ -35,10 +36,11 @@ export type AccessForm = z.input<typeof accessForm>;
 export const uploadForm = accessForm.extend({
   folderId: z.string(),
   meetingId: z.string(),
-  files: z
-    .array(z.object({ key: z.string(), title: paperTitle }))
+  files: listOf(
+    z.object({ key: z.string(), title: paperTitle }),
+    MAX_FILES_AT_ONCE,
+  )
     .min(1, t('documents.upload.chooseFirst'))
-    .max(MAX_FILES_AT_ONCE, t('validation.tooMany', { max: MAX_FILES_AT_ONCE }))
     .superRefine((files, context) => {
       const keys = files.map(({ title }) => titleKey(title));
       keys.forEach((key, index) => {

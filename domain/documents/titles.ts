@@ -1,5 +1,6 @@
 import { TEXT_LIMITS } from '../fields';
 import { fold } from '../fold';
+import { cutTo } from '../shorten';
 
 /** Two titles, or two folders' names, are the same when their keys are. */
 export function titleKey(title: string): string {
@@ -19,8 +20,5 @@ export function sortKey(title: string): string {
 }
 
 export function titleOfFile(fileName: string): string {
-  return fileName
-    .replace(/\.pdf$/i, '')
-    .trim()
-    .slice(0, TEXT_LIMITS.title);
+  return cutTo(fileName.replace(/\.pdf$/i, '').trim(), TEXT_LIMITS.title);
 }

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { contract } from '../contract';
-import { recordId, requiredText, TEXT_LIMITS, wholeNumber } from '../fields';
-import { t } from '../text';
+import {
+  idList,
+  recordId,
+  requiredText,
+  TEXT_LIMITS,
+  wholeNumber,
+} from '../fields';
 import { AGENDA_LIMITS } from './agenda';
 import { meetingDetails } from './details';
 import { AGENDA_STATUSES, RSVPS } from './records';
@@ -44,14 +49,7 @@ export const agendaItemDetails = z.object({
   title: requiredText(TEXT_LIMITS.title),
   presenterUserId: recordId.nullable().default(null),
   minutes: wholeNumber(1, AGENDA_LIMITS.minutes),
-  documentIds: z
-    .array(recordId)
-    .max(
-      AGENDA_LIMITS.papers,
-      t('validation.tooMany', { max: AGENDA_LIMITS.papers }),
-    )
-    .default([])
-    .transform(ids => [...new Set(ids)]),
+  documentIds: idList(AGENDA_LIMITS.papers).default([]),
 });
 
 export const addAgendaItem = contract(

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  idList,
   instantOf,
   optionalText,
   orBlank,
@@ -39,13 +40,7 @@ const videoLink = z
   .transform(typed => (/^\w+:\/\//.test(typed) ? typed : `https://${typed}`))
   .refine(link => WEB_ADDRESS.test(link), t('meetings.errors.videoUrl'));
 
-const people = z
-  .array(recordId)
-  .max(
-    MEETING_LIMITS.attendees,
-    t('validation.tooMany', { max: MEETING_LIMITS.attendees }),
-  )
-  .default([]);
+const people = idList(MEETING_LIMITS.attendees).default([]);
 
 const fields = z.object({
   title: requiredText(TEXT_LIMITS.title),

@@ -1,6 +1,7 @@
 import { TEXT_LIMITS } from '../fields';
 import { meetingTime } from '../meetings/meetingTime';
 import type { Board } from '../people/records';
+import { shortened } from '../shorten';
 import { t } from '../text';
 import { formatInstant, type Instant } from '../time';
 import { fact, nameIn, note } from './facts';
@@ -28,13 +29,6 @@ const headed = ({ heading }: Passage, blocks: Block[]): Block[] => [
   { kind: 'heading', text: heading },
   ...blocks,
 ];
-
-function shortened(title: string): string {
-  const room = TEXT_LIMITS.title - TITLE_MARGIN;
-  return title.length > room
-    ? `${title.slice(0, room).replace(/[\ud800-\udbff]$/, '')}…`
-    : title;
-}
 
 /** The minutes, then one annex for each distinct set of readers. */
 export function filingsOf(
@@ -75,7 +69,7 @@ export function filingsOf(
     return {
       title: t('minutes.paper.title', {
         kind,
-        title: shortened(meeting.title),
+        title: shortened(meeting.title, TEXT_LIMITS.title - TITLE_MARGIN),
         date,
       }),
       readers,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { contract } from '../contract';
 import {
   emailAddress,
+  idList,
   optionalText,
   orBlank,
   recordId,
@@ -124,13 +125,7 @@ export const saveCommittee = contract(
       boardId: recordId,
       committeeId: recordId.nullable(),
       name,
-      userIds: z
-        .array(recordId)
-        .max(
-          MAX_COMMITTEE_SEATS,
-          t('validation.tooMany', { max: MAX_COMMITTEE_SEATS }),
-        )
-        .overwrite(userIds => [...new Set(userIds)]),
+      userIds: idList(MAX_COMMITTEE_SEATS),
       chairUserId: recordId.nullable(),
       quorum,
     })

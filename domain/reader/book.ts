@@ -1,7 +1,7 @@
 import { canOpen, type Viewer } from '../access';
 import type { Paper } from '../documents/records';
 import type { AgendaItem } from '../meetings/records';
-import { percentRead } from './reading';
+import { percentOf } from '../percent';
 import type { ReadMark } from './records';
 
 export interface PaperProgress {
@@ -25,10 +25,7 @@ export interface BoardBook extends PaperProgress {
 }
 
 /** Only pages of the current version count. */
-export const progressIn = (
-  paper: Paper,
-  mark: ReadMark | null,
-): PaperProgress => ({
+const progressIn = (paper: Paper, mark: ReadMark | null): PaperProgress => ({
   pagesRead:
     mark?.versionId === paper.currentVersionId ? mark.pagesViewed.length : 0,
   pageCount: paper.pageCount,
@@ -39,7 +36,7 @@ export function totalOf(
 ): PaperProgress & { percent: number } {
   const pagesRead = parts.reduce((sum, part) => sum + part.pagesRead, 0);
   const pageCount = parts.reduce((sum, part) => sum + part.pageCount, 0);
-  return { pagesRead, pageCount, percent: percentRead(pagesRead, pageCount) };
+  return { pagesRead, pageCount, percent: percentOf(pagesRead, pageCount) };
 }
 
 function stateOf(

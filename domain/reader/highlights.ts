@@ -1,4 +1,5 @@
 import { wordBox, type Box, type PageText } from '../documents/pageText';
+import { shortened } from '../shorten';
 import { ANNOTATION_LIMITS } from './annotations';
 import {
   boxAt,
@@ -41,13 +42,6 @@ function adjoins(run: Box, word: Box, page: PageText): boolean {
     : gap.y <= 1.5 * word.width * page.width;
 }
 
-function quoteOf(words: string[]): string {
-  const quote = words.join(' ');
-  if (quote.length <= ANNOTATION_LIMITS.quote) return quote;
-  const cut = quote.slice(0, ANNOTATION_LIMITS.quote - 1);
-  return `${cut.replace(/[\ud800-\udbff]$/, '')}…`;
-}
-
 /** Marks a page's words from `first` to `last`, with one box for each run on a line. */
 export function highlightOfWords(
   page: PageText,
@@ -70,7 +64,10 @@ export function highlightOfWords(
   });
   return {
     geometry: { kind: 'highlight', boxes, words: [first, last] },
-    quote: quoteOf(words.map(({ text }) => text)),
+    quote: shortened(
+      words.map(({ text }) => text).join(' '),
+      ANNOTATION_LIMITS.quote,
+    ),
   };
 }
 

@@ -1,11 +1,9 @@
 import type { Paper, Version } from '../documents/records';
+import { percentOf } from '../percent';
 import type { Instant } from '../time';
 import { readMarkId, type ReadMark, type ViewEvent } from './records';
 
-export const percentRead = (pagesViewed: number, pageCount: number): number =>
-  pageCount > 0 ? Math.round((pagesViewed * 100) / pageCount) : 0;
-
-/** In order, each once. The rules cannot look inside a list, so anything that is no page is left out. */
+/** In order, each once. The rules cannot compare a list's numbers with the page count, so this does. */
 export function uniquePages(pages: number[], pageCount: number): number[] {
   return [...new Set(pages)]
     .filter(page => Number.isInteger(page) && page >= 1 && page <= pageCount)
@@ -44,7 +42,7 @@ export function readingOf(
   );
   return {
     pages,
-    percent: percentRead(pages.length, version.pageCount),
+    percent: percentOf(pages.length, version.pageCount),
     lastOpenedAt: Math.max(...openings.map(event => event.openedAt)),
     secondsSpent: openings.reduce((sum, event) => sum + event.secondsSpent, 0),
   };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { contract } from '../contract';
 import {
   instantOf,
+  listOf,
   optionalText,
   orBlank,
   recordId,
@@ -72,13 +73,8 @@ const surveyForm = z
     timeZone,
     opensAt: orBlank(wallTime),
     closesAt: wallTime,
-    questions: z
-      .array(questionForm)
+    questions: listOf(questionForm, SURVEY_LIMITS.questions)
       .min(1, t('surveys.errors.noQuestions'))
-      .max(
-        SURVEY_LIMITS.questions,
-        t('validation.tooMany', { max: SURVEY_LIMITS.questions }),
-      )
       .refine(
         questions =>
           new Set(questions.map(({ id }) => id)).size === questions.length,

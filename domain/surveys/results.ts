@@ -153,6 +153,3 @@ export function withChanges(now: Outcome, before: Outcome): QuestionResult[] {
       : result;
   });
 }
-
-export const percentOf = (part: number, whole: number): number =>
-  whole ? Math.round((part / whole) * 100) : 0;

@@ -1,8 +1,9 @@
 import { toCsv, type Cell } from '../csv';
+import { percentOf } from '../percent';
 import { t } from '../text';
 import { optionsOf } from './answers';
 import type { Survey, SurveyQuestion } from './records';
-import { percentOf, type Findings, type QuestionResult } from './results';
+import type { Findings, QuestionResult } from './results';
 
 /** Says which responses the figures leave out, if any. */
 export function extentNote({ extent, covered }: Findings): string | null {

@@ -1,4 +1,4 @@
-import { toCsv, type Cell } from '../csv';
+import { tableCsv, type Column } from '../csv';
 import type { Attendance, Meeting, Rsvp } from '../meetings/records';
 import { t } from '../text';
 import { placeOf, toWallTime, type Instant } from '../time';
@@ -55,7 +55,7 @@ export function rosterCsv(roster: RosterEntry[], zone: string): string {
   const time = (instant?: Instant | null): string | undefined =>
     instant ? toWallTime(instant, zone).replace('T', ' ') : undefined;
   const inZone = (label: string): string => `${label} (${placeOf(zone)})`;
-  const columns: [string, (entry: RosterEntry) => Cell | undefined][] = [
+  const columns: Column<RosterEntry>[] = [
     [t('travel.roster.name'), ({ name }) => name],
     [t('travel.roster.rsvp'), ({ rsvp }) => t(`travel.rsvp.${rsvp}`)],
     [
@@ -76,8 +76,5 @@ export function rosterCsv(roster: RosterEntry[], zone: string): string {
   ] as const)
     columns.push([t(`travel.fields.${field}`), ({ plan }) => plan?.[field]]);
 
-  return toCsv([
-    columns.map(([heading]) => heading),
-    ...roster.map(entry => columns.map(([, cellOf]) => cellOf(entry) ?? null)),
-  ]);
+  return tableCsv(columns, roster);
 }

@@ -1,5 +1,6 @@
 import type { Instant } from '@domain/time';
 import { claimsJob } from './access/claims';
+import { pruneInboxJob } from './access/inbox';
 import type { Area, Sweep } from './core/area';
 import { runDueJobs, type JobKind } from './core/jobs';
 import { mailJob } from './core/mail';
@@ -33,6 +34,7 @@ export const actions: Action[] = areas.flatMap(area => area.actions);
 export const jobKinds: JobKind[] = [
   mailJob,
   claimsJob,
+  pruneInboxJob,
   ...areas.flatMap(area => area.jobs ?? []),
 ];
 

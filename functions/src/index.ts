@@ -16,7 +16,10 @@ const HANDLES_PDFS = {
 export const account = callable('account', actions);
 export const people = callable('people', actions);
 export const meetings = callable('meetings', actions);
-export const documents = callable('documents', actions, HANDLES_PDFS);
+export const documents = callable('documents', actions, {
+  ...HANDLES_PDFS,
+  cpu: 2,
+});
 export const surveys = callable('surveys', actions);
 export const decisions = callable('decisions', actions, {
   ...HANDLES_PDFS,

@@ -339,6 +339,7 @@ export const decisions = {
     closeVote: 'Closed a vote',
     withdrawResolution: 'Withdrew a resolution',
     reissueResolution: 'Reissued a resolution',
+    exportRegister: 'Exported the register of decisions',
     declareConflict: 'Recorded a declaration of interest',
     removeDeclaration: 'Removed a declaration of interest',
     saveInterest: 'Updated their register of interests',

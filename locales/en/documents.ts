@@ -162,11 +162,12 @@ export const documents = {
   },
   notices: {
     added: 'Late paper: {{title}}',
-    addedBody: 'Added to the papers for the meeting on {{date}}.',
+    addedBody: 'Added to the papers for a coming meeting.',
+    severalAdded: 'Late papers, including {{title}}',
     replaced: 'Paper replaced: {{title}}',
-    replacedBody:
-      'Version {{version}} is now the one to read for the meeting on {{date}}.',
-    openTheApp: 'Open Gavelbook to read it, and any papers that came with it.',
+    replacedBody: 'Version {{version}} is now the one to read.',
+    openTheApp:
+      'It is for the meeting on {{date}}. Open Gavelbook to read it, and any papers that came with it.',
     newPaper: 'New document: {{title}}',
     newVersion: 'New version: {{title}}',
     several: 'New documents, including {{title}}',

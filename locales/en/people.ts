@@ -218,6 +218,7 @@ export const people = {
   },
   command: {
     usage: `Creates a board and mails an invitation to its first administrator.
+For a board that has lost all of its administrators, it invites a new one.
 
   npm run board:create -- --board "Main Board" --company "Acme plc" \\
     --time-zone Europe/London --admin secretary@acme.example
@@ -228,5 +229,7 @@ GCLOUD_PROJECT names the Firebase project, whose functions must be running.`,
       '{{companyName}} already has the board {{name}}. Its administrators invite people in the app.',
     created:
       '{{board}} is ready in the project {{project}}. An invitation is on its way to {{admin}}.',
+    recovered:
+      '{{board}} exists in the project {{project}}, but has no administrator. An invitation to all of its records is on its way to {{admin}}.',
   },
 };

@@ -158,6 +158,8 @@ export const surveys = {
     tooFewAsked: 'Results need 3 responses, so ask at least 3 people.',
     alreadyAnswered: 'You have already answered this survey.',
     unanswered: 'Please answer this question.',
+    answersTooLong:
+      'Your written answers are too long together. Shorten them by about {{percent}}%.',
     invalidAnswer: 'That answer does not fit the question.',
   },
   templates: {

@@ -191,6 +191,16 @@ whoMayDoWhat('reader', records, [
     set('viewEvents/new', event(mine, { pagesViewed: [1, 2, 3, 4] })),
   ],
   [
+    'record an opening with no page',
+    DIRECTORS,
+    set('viewEvents/new', event(mine, { pagesViewed: [] })),
+  ],
+  ...['2', '2,3', 1.5, 0, null, { page: 2 }].map(page => [
+    `record ${JSON.stringify(page)} as a page`,
+    NOBODY,
+    set('viewEvents/new', event(mine, { pagesViewed: [1, page] })),
+  ]),
+  [
     'change the member’s view event',
     ['member'],
     update('viewEvents/seen', {

@@ -207,6 +207,7 @@ test('making it a committee’s meeting hides it from all but its members and gu
   const inUse = () =>
     transact(work => meetingsLifecycle.usesCommittee(work, auditId));
   const meeting = await scheduleMeeting(board);
+  await waitForMail(member.email);
   expect(await inUse()).toBe(false);
   await expect(
     edit(board, meeting, { committeeId: 'unknown' }),

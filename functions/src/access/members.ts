@@ -1,9 +1,7 @@
-import { canOpen, canSee, type Restricted } from '@domain/access';
+import { canOpen, type Restricted } from '@domain/access';
 import { membershipId } from '@domain/ids';
 import type { Membership } from '@domain/people/records';
-import { retractNotices } from '../core/notify';
 import { notFound, type Reader } from '../core/Reader';
-import type { Work } from '../core/Work';
 
 type BoardRecord = Restricted & { boardId: string };
 
@@ -19,17 +17,36 @@ export function activeMembers(
   });
 }
 
+export async function administratorIds(
+  reader: Reader,
+  boardId: string,
+): Promise<string[]> {
+  return (await activeMembers(reader, boardId))
+    .filter(({ role }) => role === 'admin')
+    .map(({ userId }) => userId);
+}
+
+/** Null for someone who has left the board, or was never on it. */
+export async function activeMember(
+  reader: Reader,
+  boardId: string,
+  userId: string,
+): Promise<Membership | null> {
+  const membership = await reader.get(
+    'memberships',
+    membershipId(boardId, userId),
+  );
+  return membership?.status === 'active' ? membership : null;
+}
+
 /** For a person whom the caller names, who may have left or be on another board. */
 export async function requireActiveMember(
   reader: Reader,
   boardId: string,
   userId: string,
 ): Promise<Membership> {
-  const membership = await reader.require(
-    'memberships',
-    membershipId(boardId, userId),
-  );
-  if (membership.status !== 'active') throw notFound();
+  const membership = await activeMember(reader, boardId, userId);
+  if (!membership) throw notFound();
   return membership;
 }
 
@@ -40,18 +57,4 @@ export async function membersWhoCanOpen(
   return (await activeMembers(reader, record.boardId)).filter(member =>
     canOpen(member, record),
   );
-}
-
-/** Call it when a record's audience narrows: a hidden title may not linger in an inbox. */
-export function retractHiddenNotices(
-  work: Work,
-  record: BoardRecord & { id: string },
-): Promise<void> {
-  return retractNotices(work, record.id, async userId => {
-    const membership = await work.get(
-      'memberships',
-      membershipId(record.boardId, userId),
-    );
-    return membership !== null && canSee(membership, record);
-  });
 }

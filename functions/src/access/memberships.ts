@@ -1,4 +1,4 @@
-import { grantsOf } from '@domain/access';
+import { grantsOf, seesLess } from '@domain/access';
 import { NO_SIGN_IN_LIMIT, type SignInLimit } from '@domain/account/records';
 import { membershipId } from '@domain/ids';
 import type { Membership } from '@domain/people/records';
@@ -8,6 +8,7 @@ import type { Work } from '../core/Work';
 import { lifecycles } from '../lifecycles';
 import { claimsJob } from './claims';
 import { storeDirectoryCard } from './directoryCards';
+import { pruneInboxJob } from './inbox';
 
 export type MembershipEdit = Pick<Membership, 'userId'> &
   Partial<Omit<Membership, 'id' | 'boardId' | 'committeeIds' | 'grants'>>;
@@ -65,6 +66,8 @@ export async function storeMemberships(
     });
     await storeDirectoryCard(work, after);
     if (before?.status !== after.status) claimsJob.enqueue(work, edit.userId);
+    if (before && seesLess(after, before))
+      pruneInboxJob.enqueue(work, { boardId, userId: edit.userId });
     return { before, after };
   }
 

@@ -1,10 +1,10 @@
-import { paperAudience } from '@domain/access';
+import { isNarrower, paperAudience } from '@domain/access';
 import type { Paper } from '@domain/documents/records';
 import { sortKey, titleKey } from '@domain/documents/titles';
 import type { AgendaItem } from '@domain/meetings/records';
 import type { Work } from '../core/Work';
 import { minutesFollow } from '../minutes/parts';
-import { retractHiddenNotices } from './members';
+import { retractHiddenNotices } from './inbox';
 
 /** A presenter gains a paper only once the meeting is published. */
 async function presentersOf(
@@ -34,25 +34,22 @@ export async function storePaper(
     work.list('agendaItems', linksIt),
     work.list('resolutions', linksIt),
   ]);
-  const { minutesAccess } = paper;
+
   const stored = work.set('documents', {
     ...paper,
     titleKey: titleKey(paper.title),
     sortKey: sortKey(paper.title),
-    audience:
-      minutesAccess && !paper.withdrawn
-        ? minutesAccess.audience
-        : paperAudience(paper, await presentersOf(work, items)),
+    audience: paperAudience(paper, await presentersOf(work, items)),
     recusedUserIds: [
       ...new Set(
-        [...items, ...resolutions, minutesAccess].flatMap(
+        [...items, ...resolutions, paper.minutesAccess].flatMap(
           business => business?.recusedUserIds ?? [],
         ),
       ),
     ],
   });
-  if (before?.audience.some(entry => !stored.audience.includes(entry)))
-    await retractHiddenNotices(work, stored);
+  if (before && isNarrower(stored, before))
+    await retractHiddenNotices(work, stored.id);
   await minutesFollow(
     work,
     [...items, ...resolutions].map(({ meetingId }) => meetingId),

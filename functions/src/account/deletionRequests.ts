@@ -4,8 +4,8 @@ import { t } from '@domain/text';
 import { DAY } from '@domain/time';
 import { refreshDirectoryCards } from '../access/directoryCards';
 import { notify } from '../core/notify';
-import { database } from '../core/Reader';
-import { transact, type Work } from '../core/Work';
+import { sweepEach } from '../core/sweeps';
+import type { Work } from '../core/Work';
 import { eraseAccountJob } from './erasure';
 
 /** Outlives the account, since its last token is valid for up to an hour. */
@@ -73,15 +73,19 @@ async function closeAccount(work: Work, userId: string): Promise<void> {
 }
 
 /** Hides the profile at once, and starts the erasure unless a board would lose its last administrator. */
-export async function advanceDeletion(userId: string): Promise<void> {
-  await transact(work => hideProfile(work, userId));
-  await transact(work => closeAccount(work, userId));
+export async function advanceDeletion(
+  work: Work,
+  userId: string,
+): Promise<void> {
+  await hideProfile(work, userId);
+  await closeAccount(work, userId);
 }
 
 /** Takes up requests that waited for a successor, or whose trigger failed. */
-export async function advanceDeletions(): Promise<void> {
-  const waiting = await database.list('deletionRequests', {
-    where: [['status', '==', 'received']],
-  });
-  await Promise.all(waiting.map(({ userId }) => advanceDeletion(userId)));
+export function advanceDeletions(): Promise<void> {
+  return sweepEach(
+    'deletionRequests',
+    { where: [['status', '==', 'received']] },
+    (work, { userId }) => advanceDeletion(work, userId),
+  );
 }

@@ -1,6 +1,6 @@
 import { newId } from '@domain/ids';
 import { t } from '@domain/text';
-import { activeMembers } from '../access/members';
+import { administratorIds } from '../access/members';
 import { auth } from '../core/firebase';
 import { defineJob } from '../core/jobs';
 import { notify } from '../core/notify';
@@ -19,10 +19,7 @@ async function leaveBoard(work: Work, membershipId: string): Promise<void> {
   const title = membership.title || t(`common.roles.${role}`);
   const name = (await work.get('users', userId))?.fullName ?? title;
   await removeFromBoard(work, membership);
-  const administratorIds = (await activeMembers(work, boardId))
-    .filter(member => member.role === 'admin')
-    .map(member => member.userId);
-  await notify(work, administratorIds, {
+  await notify(work, await administratorIds(work, boardId), {
     boardId,
     topic: 'board',
     title: t('account.deletion.notice.title'),

@@ -14,5 +14,5 @@ export const profileChanged = onDocumentUpdated(
 
 export const deletionRequested = onDocumentCreated(
   'deletionRequests/{userId}',
-  ({ params }) => advanceDeletion(params.userId),
+  ({ params }) => transact(work => advanceDeletion(work, params.userId)),
 );

@@ -1,6 +1,6 @@
 import { OUTSTANDING } from '@domain/actionItems/due';
 import { t } from '@domain/text';
-import { activeMembers } from '../access/members';
+import { administratorIds } from '../access/members';
 import type { Lifecycle } from '../core/area';
 import { notify } from '../core/notify';
 import type { Work } from '../core/Work';
@@ -22,18 +22,13 @@ async function unassignItemsOf(
   for (const item of items)
     work.set('actionItems', { ...item, ownerUserId: null });
 
-  const members = await activeMembers(work, boardId);
-  await notify(
-    work,
-    members.filter(({ role }) => role === 'admin').map(admin => admin.userId),
-    {
-      boardId,
-      topic: 'actionItems',
-      title: t('actionItems.notices.unassigned', { count: items.length }),
-      body: t('actionItems.notices.ownerLeft'),
-      link: { type: 'actionItem', id: items[0].id },
-    },
-  );
+  await notify(work, await administratorIds(work, boardId), {
+    boardId,
+    topic: 'actionItems',
+    title: t('actionItems.notices.unassigned', { count: items.length }),
+    body: t('actionItems.notices.ownerLeft'),
+    link: { type: 'actionItem', id: items[0].id },
+  });
 }
 
 export const actionItemsLifecycle: Lifecycle = {

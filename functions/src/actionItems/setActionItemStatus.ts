@@ -1,6 +1,6 @@
 import { setActionItemStatus } from '@domain/actionItems/contracts';
 import { isOutstanding, statusChange } from '@domain/actionItems/due';
-import { membershipId } from '@domain/ids';
+import { activeMember } from '../access/members';
 import { boardAction } from '../core/action';
 import { minutesFollow } from '../minutes/parts';
 import { tellOwner } from './tellOwner';
@@ -20,13 +20,11 @@ export const setActionItemStatusAction = boardAction(setActionItemStatus, {
     if (status === 'cancelled')
       await tellOwner(work, item, 'cancelled', caller.userId);
     else if (isOutstanding(item) && !isOutstanding(target)) {
-      const owner = await work.get(
-        'memberships',
-        membershipId(item.boardId, item.ownerUserId ?? ''),
-      );
+      const owner =
+        item.ownerUserId &&
+        (await activeMember(work, item.boardId, item.ownerUserId));
       // A closed item keeps the name of an owner who has left; an open one needs another.
-      if (owner?.status === 'active')
-        await tellOwner(work, item, 'reopened', caller.userId);
+      if (owner) await tellOwner(work, item, 'reopened', caller.userId);
       else work.set('actionItems', { ...item, ownerUserId: null });
     }
     await minutesFollow(work, [item.meetingId]);

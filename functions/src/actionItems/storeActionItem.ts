@@ -2,15 +2,16 @@ import type { z } from 'zod';
 import type { actionItemFields } from '@domain/actionItems/contracts';
 import { isOutstanding, reminderFor } from '@domain/actionItems/due';
 import type { ActionItem } from '@domain/actionItems/records';
-import { membershipId, newId } from '@domain/ids';
+import { newId } from '@domain/ids';
 import type { Membership } from '@domain/people/records';
 import { Refusal } from '@domain/Refusal';
 import { t } from '@domain/text';
-import { retractNotices } from '../core/notify';
+import { retractNotice } from '../access/inbox';
+import { activeMember } from '../access/members';
 import { notFound } from '../core/Reader';
 import type { Work } from '../core/Work';
 import { minutesFollow } from '../minutes/parts';
-import { tellOwner, type News } from './tellOwner';
+import { ownerNoticeKey, tellOwner, type News } from './tellOwner';
 
 type Fields = z.output<typeof actionItemFields>;
 
@@ -19,8 +20,7 @@ async function checkOwner(
   boardId: string,
   userId: string,
 ): Promise<void> {
-  const owner = await work.get('memberships', membershipId(boardId, userId));
-  if (owner?.status !== 'active')
+  if (!(await activeMember(work, boardId, userId)))
     throw new Refusal(t('actionItems.ownerNotOnBoard'), {
       field: 'ownerUserId',
     });
@@ -70,11 +70,7 @@ export async function storeActionItem(
   });
 
   if (before && changed('ownerUserId'))
-    await retractNotices(
-      work,
-      item.id,
-      async userId => userId !== before.ownerUserId,
-    );
+    await retractNotice(work, item.id, ownerNoticeKey(item));
   if (
     isOutstanding(item) &&
     changed('ownerUserId', 'dueDate', 'title', 'details')

@@ -11,7 +11,7 @@ import {
   type Collections,
 } from '@domain/collections';
 import { Refusal } from '@domain/Refusal';
-import type { FieldOf, Selection } from '@domain/selection';
+import type { FieldOf, Filter, Selection } from '@domain/selection';
 import { t } from '@domain/text';
 import { firestore } from './firebase';
 
@@ -98,6 +98,13 @@ export class Reader {
     const query = queryOf(name, selection);
     const { docs } = await (this.within ? this.within.get(query) : query.get());
     return docs.map(snapshot => toRecord<Collections[Name]>(snapshot));
+  }
+
+  async has<Name extends CollectionName>(
+    name: Name,
+    filter: Filter<FieldOf<Collections[Name]>>,
+  ): Promise<boolean> {
+    return (await this.list(name, { where: [filter], limit: 1 })).length > 0;
   }
 
   /** Records that are asked for together, such as one for each member, cost one round trip. */

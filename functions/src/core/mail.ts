@@ -3,6 +3,7 @@ import { createTransport } from 'nodemailer';
 import { isLoopback } from '@domain/settings';
 import { t } from '@domain/text';
 import { defineJob } from './jobs';
+import { database } from './Reader';
 import { setting } from './settings';
 
 const SMTP_TIMEOUT = 20_000;
@@ -53,4 +54,11 @@ export async function sendMail(mail: Mail, jobId: string): Promise<void> {
   }
 }
 
-export const mailJob = defineJob<Mail>('mail', sendMail);
+/** A mail is dropped if its notice is taken back before it could be sent. */
+export const mailJob = defineJob<Mail & { noticeId?: string }>(
+  'mail',
+  async ({ noticeId, ...mail }, jobId) => {
+    if (noticeId && !(await database.get('notifications', noticeId))) return;
+    await sendMail(mail, jobId);
+  },
+);

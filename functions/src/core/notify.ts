@@ -46,7 +46,7 @@ export async function notify(
       work.get('settings', userId),
     ]);
     if (!user) return;
-    work.set('notifications', {
+    const { id } = work.set('notifications', {
       id: key ? keyedNoticeId(key, userId) : newId(),
       boardId,
       userId,
@@ -71,28 +71,14 @@ export async function notify(
       board: board.name,
       company: board.companyName,
     });
+    // A calendar is cleared even of a meeting that its owner can no longer see.
+    const noticeId = message.icalEvent?.method === 'CANCEL' ? undefined : id;
     mailJob.enqueue(
       work,
-      { ...message, text: `${message.text}\n\n${footer}` },
+      { ...message, noticeId, text: `${message.text}\n\n${footer}` },
       aboutUserId ? [userId, aboutUserId] : [userId],
     );
   }
 
   await Promise.all([...new Set(userIds)].map(tell));
-}
-
-/** Takes a subject's notices back from everyone who may no longer see its title. */
-export async function retractNotices(
-  work: Work,
-  linkId: string,
-  stillAllowed: (userId: string) => Promise<boolean>,
-): Promise<void> {
-  const notices = await work.list('notifications', {
-    where: [['linkId', '==', linkId]],
-  });
-  await Promise.all(
-    notices.map(async ({ id, userId }) => {
-      if (!(await stillAllowed(userId))) work.delete('notifications', id);
-    }),
-  );
 }

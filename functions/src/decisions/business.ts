@@ -1,13 +1,12 @@
-import type { Declaration, Resolution } from '@domain/decisions/records';
+import type { Resolution } from '@domain/decisions/records';
 import type { AgendaItem, Meeting } from '@domain/meetings/records';
+import { retractHiddenNotices } from '../access/inbox';
 import { refreshPapers } from '../access/papers';
-import type { Reader } from '../core/Reader';
 import type { Work } from '../core/Work';
 import { minutesFollow } from '../minutes/parts';
 import { decideIfDue } from './decide';
+import { placeOfItem, placeOfWritten, type Place } from './declarations';
 import { refreshVotes, resolutionsOf } from './votes';
-
-type Place = Pick<Declaration, 'meetingId' | 'agendaItemId' | 'resolutionId'>;
 
 /** What a conflict is declared on: an agenda item with its resolutions, or one written resolution. */
 export interface Business {
@@ -18,18 +17,6 @@ export interface Business {
   item: AgendaItem | null;
   resolutions: Resolution[];
 }
-
-export const placeOfItem = ({ id, meetingId }: AgendaItem): Place => ({
-  meetingId,
-  agendaItemId: id,
-  resolutionId: null,
-});
-
-export const placeOfWritten = ({ id }: Resolution): Place => ({
-  meetingId: null,
-  agendaItemId: null,
-  resolutionId: id,
-});
 
 export async function businessOf(
   work: Work,
@@ -54,28 +41,6 @@ export async function businessOf(
   return { title: home.title, place, home, item: null, resolutions: [home] };
 }
 
-export const declarationId = (place: Place, userId: string): string =>
-  `${place.agendaItemId ?? place.resolutionId}_${userId}`;
-
-export const declarationsOn = (
-  reader: Reader,
-  field: 'agendaItemId' | 'resolutionId',
-  id: string,
-): Promise<Declaration[]> =>
-  reader.list('declarations', { where: [[field, '==', id]] });
-
-export function storeDeclaration(
-  work: Work,
-  place: Place,
-  declaration: Omit<Declaration, 'id' | keyof Place>,
-): void {
-  work.set('declarations', {
-    ...declaration,
-    ...place,
-    id: declarationId(place, declaration.userId),
-  });
-}
-
 /** Shuts a person out of the business's votes, papers and discussion, or lets them back in. */
 export async function storeRecusal(
   work: Work,
@@ -90,10 +55,14 @@ export async function storeRecusal(
       ...(recused ? [userId] : []),
     ],
   });
-  if (item) work.set('agendaItems', changed(item));
+  if (item) {
+    work.set('agendaItems', changed(item));
+    await retractHiddenNotices(work, item.meetingId);
+  }
   for (const resolution of resolutions) {
     const stored = work.set('resolutions', changed(resolution));
     if (stored.status === 'open') await refreshVotes(work, stored);
+    await retractHiddenNotices(work, stored.id);
   }
   await refreshPapers(
     work,

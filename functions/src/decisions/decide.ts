@@ -5,8 +5,8 @@ import { isVotingOpen } from '@domain/decisions/voting';
 import { numberText, resultText } from '@domain/decisions/wording';
 import { t } from '@domain/text';
 import type { Instant } from '@domain/time';
-import { database } from '../core/Reader';
-import { transact, type Work } from '../core/Work';
+import { sweepEach } from '../core/sweeps';
+import type { Work } from '../core/Work';
 import { announceEnd } from './notices';
 import { rollCallFor, stopWaiting, votesOn } from './votes';
 
@@ -55,17 +55,16 @@ export async function decideIfDue(
 }
 
 /** One at a time, so that numbers follow the order of the deadlines. */
-export async function decideDueResolutions(now: Instant): Promise<void> {
-  const due = await database.list('resolutions', {
-    where: [
-      ['status', '==', 'open'],
-      ['deadline', '<=', now],
-    ],
-    orderBy: ['deadline', 'asc'],
-  });
-  for (const { id } of due) {
-    await transact(async work =>
-      decideIfDue(work, await work.require('resolutions', id)),
-    );
-  }
+export function decideDueResolutions(now: Instant): Promise<void> {
+  return sweepEach(
+    'resolutions',
+    {
+      where: [
+        ['status', '==', 'open'],
+        ['deadline', '<=', now],
+      ],
+      orderBy: ['deadline', 'asc'],
+    },
+    decideIfDue,
+  );
 }

@@ -8,19 +8,18 @@ import { activeMembers, requireActiveMember } from '../access/members';
 import { boardAction } from '../core/action';
 import { notify } from '../core/notify';
 import type { Work } from '../core/Work';
+import { businessOf, storeRecusal, type Business } from './business';
 import {
-  businessOf,
   declarationId,
+  declarationNoticeKey,
   storeDeclaration,
-  storeRecusal,
-  type Business,
-} from './business';
+} from './declarations';
 import { requireMinutesUnapproved, requireVisible } from './guards';
 
 /** Tells the administrators, and the person unless the business is still hidden from them. */
 async function announce(
   work: Work,
-  { home, item, title }: Business,
+  { home, item, place, title }: Business,
   declared: Pick<Declaration, 'boardId' | 'userId' | 'recordedBy' | 'recused'>,
 ): Promise<void> {
   const { boardId, userId, recordedBy, recused } = declared;
@@ -39,6 +38,7 @@ async function announce(
     body: t(`decisions.notices.${recused ? 'recused' : 'noted'}`, { name }),
     link: { type: item ? 'meeting' : 'resolution', id: home.id },
     aboutUserId: userId,
+    key: declarationNoticeKey(place, userId),
   });
 }
 

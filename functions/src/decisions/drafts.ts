@@ -2,7 +2,8 @@ import type { Resolution } from '@domain/decisions/records';
 import { newId } from '@domain/ids';
 import { refreshPapers } from '../access/papers';
 import type { Work } from '../core/Work';
-import { declarationsOn } from './business';
+import { dropThread } from '../discussion/dropThread';
+import { declarationsOn, dropDeclaration } from './declarations';
 
 type Progress =
   | 'id'
@@ -40,7 +41,8 @@ export async function deleteDraft(
   draft: Resolution,
 ): Promise<void> {
   work.delete('resolutions', draft.id);
-  for (const { id } of await declarationsOn(work, 'resolutionId', draft.id))
-    work.delete('declarations', id);
+  for (const declared of await declarationsOn(work, 'resolutionId', draft.id))
+    await dropDeclaration(work, declared);
+  await dropThread(work, { subjectType: 'resolution', subjectId: draft.id });
   await refreshPapers(work, draft.documentIds);
 }

@@ -16,7 +16,7 @@ export const exportRegister = boardAction(contracts.exportRegister, {
     if (format === 'csv')
       return { name, mimeType: 'text/csv', text: registerCsv(register) };
     const pdf = await registerPdf(register, Date.now());
-    const base64 = Buffer.from(await pdf.arrayBuffer()).toString('base64');
+    const base64 = pdf.toString('base64');
     return { name, mimeType: 'application/pdf', base64 };
   },
   run: ({ prepared }) => prepared,

@@ -1,7 +1,7 @@
 import type { Resolution } from '@domain/decisions/records';
 import { barToVoting } from '@domain/decisions/voting';
 import { t } from '@domain/text';
-import { activeMembers } from '../access/members';
+import { administratorIds } from '../access/members';
 import type { Lifecycle, MembershipChange } from '../core/area';
 import { notify } from '../core/notify';
 import { eraseAll, type Work } from '../core/Work';
@@ -24,10 +24,7 @@ async function followVoters(
       barToVoting(resolution, after, rollCall),
   );
   if (!lostVoter) return;
-  const adminIds = (await activeMembers(work, resolution.boardId))
-    .filter(({ role }) => role === 'admin')
-    .map(({ userId }) => userId);
-  await notify(work, adminIds, {
+  await notify(work, await administratorIds(work, resolution.boardId), {
     ...noticeAbout(resolution, {
       title: t('decisions.notices.voterLeft', { title: resolution.title }),
       body: t('decisions.voterLeftNote'),
@@ -53,13 +50,8 @@ export const decisionsLifecycle: Lifecycle = {
       await followVoters(work, resolution, changes);
   },
 
-  async usesCommittee(work, committeeId) {
-    const found = await work.list('resolutions', {
-      where: [['committeeId', '==', committeeId]],
-      limit: 1,
-    });
-    return found.length > 0;
-  },
+  usesCommittee: (work, id) =>
+    work.has('resolutions', ['committeeId', '==', id]),
 
   /** Votes, roll calls and the bare fact of a recusal stay: decisions rest on them. */
   async eraseUser(userId) {

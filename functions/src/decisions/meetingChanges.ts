@@ -1,11 +1,18 @@
+import { comingFrom } from '@domain/home/next';
 import type { AgendaItem, Meeting } from '@domain/meetings/records';
 import { meetingStatusAt } from '@domain/meetings/status';
 import { Refusal } from '@domain/Refusal';
 import { t } from '@domain/text';
-import { retractHiddenNotices } from '../access/members';
+import { retractHiddenNotices } from '../access/inbox';
 import type { Work } from '../core/Work';
-import { declarationsOn, placeOfItem, storeDeclaration } from './business';
+import {
+  declarationsOn,
+  dropDeclaration,
+  placeOfItem,
+  storeDeclaration,
+} from './declarations';
 import { deleteDraft } from './drafts';
+import { currentElectorate } from './electorate';
 import { refreshVotes, resolutionsOf } from './votes';
 
 /** Call it after storing a meeting. Its resolutions take its audience, and an open vote keeps it from ending. */
@@ -24,9 +31,23 @@ export async function resolutionsFollowMeeting(
     if (status === 'draft' || resolution.audience.join() === audience.join())
       continue;
     const stored = work.set('resolutions', { ...resolution, audience });
-    await retractHiddenNotices(work, stored);
+    await retractHiddenNotices(work, stored.id);
     if (status === 'open') await refreshVotes(work, stored);
   }
+}
+
+/** Call it after storing a meeting. Its roll call takes the present voters and quorum, unless the meeting is long over. */
+export async function rollCallFollowsMeeting(
+  work: Work,
+  meeting: Meeting,
+): Promise<void> {
+  if (meeting.endAt <= comingFrom(work.now)) return;
+  const rollCall = await work.get('rollCalls', meeting.id);
+  if (rollCall)
+    work.set('rollCalls', {
+      ...rollCall,
+      ...(await currentElectorate(work, meeting)),
+    });
 }
 
 /** Call it when deleting an agenda item. One that was put to a vote is part of the record, and is refused. */
@@ -39,8 +60,8 @@ export async function dropItemDecisions(
       throw new Refusal(t('decisions.errors.itemHasVotes'));
     await deleteDraft(work, resolution);
   }
-  for (const { id } of await declarationsOn(work, 'agendaItemId', item.id))
-    work.delete('declarations', id);
+  for (const declared of await declarationsOn(work, 'agendaItemId', item.id))
+    await dropDeclaration(work, declared);
 }
 
 /** Call it when an item is carried to another meeting with its `recusedUserIds`. Its drafts move along. */

@@ -1,4 +1,4 @@
-import { committeeGrant, EVERY_LEADER, EVERY_MEMBER } from '@domain/access';
+import { bodyAudience } from '@domain/access';
 import * as contracts from '@domain/decisions/contracts';
 import type { AttachedVersion, Resolution } from '@domain/decisions/records';
 import { currentVersionOf, eligibleIds } from '@domain/decisions/voting';
@@ -29,12 +29,7 @@ function writtenForum(
 ): Forum {
   if (deadline !== null && deadline <= work.now)
     throw new Refusal(t('decisions.errors.deadlinePassed'));
-  return {
-    committeeId,
-    audience: committeeId
-      ? [committeeGrant(committeeId)]
-      : [EVERY_MEMBER, EVERY_LEADER],
-  };
+  return { committeeId, audience: bodyAudience(committeeId) };
 }
 
 async function versionToFix(

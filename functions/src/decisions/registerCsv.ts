@@ -1,13 +1,11 @@
-import { toCsv, type Cell } from '@domain/csv';
+import { tableCsv, type Column } from '@domain/csv';
 import { CHOICES } from '@domain/decisions/records';
 import { t } from '@domain/text';
 import { dayIn } from '@domain/time';
 import type { Register, RegisterEntry } from './register';
 
-type Column = [heading: string, cellOf: (entry: RegisterEntry) => Cell];
-
 export function registerCsv({ board, entries }: Register): string {
-  const columns: Column[] = [
+  const columns: Column<RegisterEntry>[] = [
     [t('decisions.export.number'), entry => entry.number],
     [
       t('decisions.export.date'),
@@ -25,14 +23,11 @@ export function registerCsv({ board, entries }: Register): string {
       t('decisions.export.outcome'),
       entry => t(`decisions.outcomes.${entry.result.outcome}`),
     ],
-    ...CHOICES.map((choice): Column => [
+    ...CHOICES.map((choice): Column<RegisterEntry> => [
       t(`decisions.cast.${choice}`),
       entry => entry.result.tally[choice],
     ]),
     [t('decisions.recused'), entry => entry.recusedNames],
   ];
-  return toCsv([
-    columns.map(([heading]) => heading),
-    ...entries.map(entry => columns.map(([, cellOf]) => cellOf(entry))),
-  ]);
+  return tableCsv(columns, entries);
 }

@@ -2,8 +2,8 @@ import { numberText, resultText } from '@domain/decisions/wording';
 import type { Block, Printout } from '@domain/minutes/printout';
 import { t } from '@domain/text';
 import { formatInstant, type Instant } from '@domain/time';
-import { unprintableIn } from '../minutes/typeface';
-import { typeset } from '../minutes/typeset';
+import { unprintableIn } from '../pdf/typeface';
+import { typeset } from '../pdf/typeset';
 import type { Register, RegisterEntry } from './register';
 
 function blocksOf(entry: RegisterEntry, timeZone: string): Block[] {
@@ -37,7 +37,7 @@ function blocksOf(entry: RegisterEntry, timeZone: string): Block[] {
 export function registerPdf(
   { board, entries }: Register,
   now: Instant,
-): Promise<Blob> {
+): Promise<Buffer> {
   const title = t('decisions.export.title');
   const printout: Printout = {
     overline: board.companyName,

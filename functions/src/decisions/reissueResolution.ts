@@ -2,7 +2,11 @@ import * as contracts from '@domain/decisions/contracts';
 import { Refusal } from '@domain/Refusal';
 import { t } from '@domain/text';
 import { boardAction } from '../core/action';
-import { declarationsOn, placeOfWritten, storeDeclaration } from './business';
+import {
+  declarationsOn,
+  placeOfWritten,
+  storeDeclaration,
+} from './declarations';
 import { newDraft } from './drafts';
 import { onResolution, requireMeetingAhead } from './guards';
 import { resolutionsOf } from './votes';

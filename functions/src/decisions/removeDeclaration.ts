@@ -4,6 +4,7 @@ import { Refusal } from '@domain/Refusal';
 import { t } from '@domain/text';
 import { boardAction } from '../core/action';
 import { businessOf, storeRecusal } from './business';
+import { dropDeclaration } from './declarations';
 import { requireMinutesUnapproved } from './guards';
 
 const restsOnRecusal = (
@@ -26,9 +27,10 @@ export const removeDeclaration = boardAction(contracts.removeDeclaration, {
     title: target.subject.title,
     aboutUserId: target.userId,
   }),
-  async run({ work, target: { id, meetingId, userId, recused, subject } }) {
+  async run({ work, target }) {
+    const { meetingId, userId, recused, subject } = target;
     if (meetingId) await requireMinutesUnapproved(work, meetingId);
-    work.delete('declarations', id);
+    await dropDeclaration(work, target);
     if (!recused) return;
     const business = await businessOf(work, subject);
     if (business.resolutions.some(vote => restsOnRecusal(vote, userId)))

@@ -2,11 +2,12 @@ import type { z } from 'zod';
 import * as contracts from '@domain/decisions/contracts';
 import type { Resolution } from '@domain/decisions/records';
 import { defaultThreshold } from '@domain/decisions/voting';
+import { instantOf, wallTime } from '@domain/fields';
 import { Refusal } from '@domain/Refusal';
 import { t } from '@domain/text';
-import { placeOf, toInstant } from '@domain/time';
 import { refreshPapers } from '../access/papers';
 import { boardAction, namedBoard } from '../core/action';
+import { parse } from '../core/runner';
 import type { Work } from '../core/Work';
 import { minutesFollow } from '../minutes/parts';
 import { newDraft } from './drafts';
@@ -50,9 +51,12 @@ async function inWriting(
     await work.requireOnBoard('committees', committeeId, boardId);
   if (!wall) throw badDeadline(t('decisions.errors.noDeadline'));
   const { timeZone } = await work.require('boards', boardId);
-  const deadline = toInstant(wall, timeZone);
-  if (deadline === null)
-    throw badDeadline(t('validation.skippedTime', { zone: placeOf(timeZone) }));
+  const deadline = parse(
+    wallTime.transform((typed, context) =>
+      instantOf(typed, timeZone, 'deadline', context),
+    ),
+    wall,
+  );
   if (deadline <= work.now)
     throw badDeadline(t('decisions.errors.deadlinePassed'));
   return {
@@ -73,7 +77,7 @@ export const saveResolution = boardAction(contracts.saveResolution, {
       ? await work.requireOnBoard('resolutions', input.resolutionId, boardId)
       : null;
     if (before) requireDraft(before);
-    const documentIds = [...new Set(input.documentIds)];
+    const { documentIds } = input;
     await Promise.all(
       documentIds.map(id => work.requireOnBoard('documents', id, boardId)),
     );

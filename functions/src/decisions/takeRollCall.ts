@@ -4,14 +4,13 @@ import { Refusal } from '@domain/Refusal';
 import { t } from '@domain/text';
 import { requireActiveMember } from '../access/members';
 import { boardAction } from '../core/action';
+import { onMeeting } from '../meetings/meetingRules';
 import { currentElectorate } from './electorate';
 import { requireMinutesUnapproved } from './guards';
 import { refreshVotes, resolutionsOf } from './votes';
 
 export const takeRollCall = boardAction(contracts.takeRollCall, {
-  allow: 'admin',
-  target: (reader, { meetingId }) => reader.require('meetings', meetingId),
-  audit: ({ target }) => target.title,
+  ...onMeeting,
   async run({ work, input, boardId, target: meeting }) {
     if (!hasRollCall(meeting))
       throw new Refusal(t('decisions.errors.noRollCall'));

@@ -1,6 +1,6 @@
 import { deleteAnnouncement } from '@domain/discussion/contracts';
+import { retractHiddenNotices } from '../access/inbox';
 import { boardAction } from '../core/action';
-import { retractNotices } from '../core/notify';
 
 export const deleteAnnouncementAction = boardAction(deleteAnnouncement, {
   allow: 'admin',
@@ -9,6 +9,6 @@ export const deleteAnnouncementAction = boardAction(deleteAnnouncement, {
   audit: ({ target }) => target.title,
   async run({ work, target }) {
     work.delete('announcements', target.id);
-    await retractNotices(work, target.id, async () => false);
+    await retractHiddenNotices(work, target.id);
   },
 });

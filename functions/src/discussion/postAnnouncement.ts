@@ -1,4 +1,4 @@
-import { committeeGrant, EVERY_LEADER, EVERY_MEMBER } from '@domain/access';
+import { bodyAudience } from '@domain/access';
 import { postAnnouncement } from '@domain/discussion/contracts';
 import { newId } from '@domain/ids';
 import { t } from '@domain/text';
@@ -18,9 +18,7 @@ export const postAnnouncementAction = boardAction(postAnnouncement, {
       ...input,
       id: newId(),
       authorId: caller.userId,
-      audience: committee
-        ? [committeeGrant(committee.id)]
-        : [EVERY_MEMBER, EVERY_LEADER],
+      audience: bodyAudience(input.committeeId),
       createdAt: work.now,
     });
     const readerIds = (await membersWhoCanOpen(work, announcement))

@@ -3,20 +3,29 @@ import { LATE_WITHIN } from '@domain/documents/limits';
 import type { Paper } from '@domain/documents/records';
 import type { Meeting } from '@domain/meetings/records';
 import type { Membership } from '@domain/people/records';
-import { t } from '@domain/text';
-import { formatInstant } from '@domain/time';
-import { membersWhoCanOpen } from '../access/members';
+import type { Instant } from '@domain/time';
+import { activeMembers } from '../access/members';
 import { notify, type Notice } from '../core/notify';
 import type { Work } from '../core/Work';
+import { batchNotice, lateNotice, type PaperChange } from './paperNotices';
 
-type Change = 'added' | 'replaced';
-type Wording = Pick<Notice, 'key' | 'title' | 'body' | 'mail'>;
+const changeOf = (uploaded: Paper): PaperChange =>
+  uploaded.versionCount > 1 ? 'replaced' : 'added';
 
-/** The meetings for which the paper comes late, soonest first. A replacement is always late. */
+/** A replacement is always late. */
+const isLateFor = (
+  { status, startAt, endAt }: Meeting,
+  change: PaperChange,
+  now: Instant,
+): boolean =>
+  (status === 'scheduled' || status === 'in_progress') &&
+  now < endAt &&
+  (change === 'replaced' || startAt - now <= LATE_WITHIN);
+
+/** For a paper that was just uploaded. The soonest comes first. */
 async function meetingsItIsLateFor(
   work: Work,
   paper: Paper,
-  change: Change,
 ): Promise<Meeting[]> {
   const items = await work.list('agendaItems', {
     where: [['documentIds', 'array-contains', paper.id]],
@@ -28,94 +37,82 @@ async function meetingsItIsLateFor(
   );
   return meetings
     .filter(meeting => meeting !== null)
-    .filter(
-      ({ status, startAt, endAt }) =>
-        (status === 'scheduled' || status === 'in_progress') &&
-        work.now < endAt &&
-        (change === 'replaced' || startAt - work.now <= LATE_WITHIN),
-    )
+    .filter(meeting => isLateFor(meeting, changeOf(paper), work.now))
     .sort((a, b) => a.startAt - b.startAt);
 }
 
-/** Each late paper has its own line in the inbox, and a batch has one mail. */
-function lateWording(
-  paper: Paper,
-  change: Change,
-  meeting: Meeting,
-  told: Paper[],
-): Wording {
-  const body = t(`documents.notices.${change}Body`, {
-    version: paper.currentVersion,
-    date: formatInstant(meeting.startAt, 'longDate', meeting.timeZone),
-  });
-  const isMailed = told.some(({ meetingId }) => meetingId === paper.meetingId);
-  return {
-    key: `late-${paper.id}`,
-    title: t(`documents.notices.${change}`, { title: paper.title }),
-    body,
-    mail: isMailed
-      ? false
-      : () => ({ text: `${body}\n\n${t('documents.notices.openTheApp')}` }),
-  };
-}
-
-/** Other papers of one batch share a line, and send no mail. */
-function ordinaryWording(paper: Paper, told: Paper[]): Wording {
-  const alone = paper.versionCount > 1 ? 'newVersion' : 'newPaper';
-  return {
-    key: `new-${(told[0] ?? paper).id}`,
-    title: t(`documents.notices.${told.length > 0 ? 'several' : alone}`, {
-      title: paper.title,
-    }),
-    body: t('documents.notices.ready'),
-    mail: false,
-  };
-}
-
-/** For a paper that people already have, and that was just linked to a meeting. */
-export async function announceIfLate(
+/** A reader gets at most one notice, so that a large board's fit one commit. */
+async function tellReaders(
   work: Work,
-  paper: Paper,
-  actorId: string,
+  actor: Membership,
+  noticeFor: (reader: Membership) => Notice | null,
 ): Promise<void> {
-  const meetings = await meetingsItIsLateFor(work, paper, 'added');
-  if (meetings.some(({ id }) => id === paper.meetingId))
-    await announcePaper(work, paper, {
-      actorId,
-      change: 'added',
-      sentWith: [],
-    });
-}
-
-/** `sentWith` are the papers of the same batch that were announced before it. */
-export async function announcePaper(
-  work: Work,
-  paper: Paper,
-  {
-    actorId,
-    change,
-    sentWith,
-  }: { actorId: string; change: Change; sentWith: Paper[] },
-): Promise<void> {
-  const [readers, meetings] = await Promise.all([
-    membersWhoCanOpen(work, paper),
-    meetingsItIsLateFor(work, paper, change),
-  ]);
-
-  function tell(reader: Membership): Promise<void> {
-    const meeting = meetings.find(each => canSee(reader, each));
-    const told = sentWith.filter(other => canOpen(reader, other));
-    return notify(work, [reader.userId], {
-      boardId: paper.boardId,
-      topic: 'documents',
-      link: { type: 'document', id: paper.id },
-      ...(meeting
-        ? lateWording(paper, change, meeting, told)
-        : ordinaryWording(paper, told)),
-    });
-  }
-
+  const people = await activeMembers(work, actor.boardId);
   await Promise.all(
-    readers.filter(({ userId }) => userId !== actorId).map(tell),
+    people.map(reader => {
+      const notice = reader.userId !== actor.userId && noticeFor(reader);
+      return notice && notify(work, [reader.userId], notice);
+    }),
   );
+}
+
+/** `sentWith` are the papers of the same form that were published before it. Its late papers share one mail. */
+export async function announceUpload(
+  work: Work,
+  actor: Membership,
+  paper: Paper,
+  sentWith: Paper[],
+): Promise<void> {
+  const batch = [...sentWith, paper];
+  const lateFor = await Promise.all(
+    batch.map(each => meetingsItIsLateFor(work, each)),
+  );
+  await tellReaders(work, actor, reader => {
+    if (!canOpen(reader, paper)) return null;
+    const meetingOf = (each: Paper): Meeting | undefined =>
+      lateFor[batch.indexOf(each)].find(meeting => canSee(reader, meeting));
+    const told = sentWith.filter(each => canOpen(reader, each));
+    const meeting = meetingOf(paper);
+    if (!meeting)
+      return batchNotice([...told.filter(each => !meetingOf(each)), paper]);
+    const notice = lateNotice([paper], changeOf(paper), meeting);
+    return told.some(meetingOf) ? { ...notice, mail: false } : notice;
+  });
+}
+
+/** For papers that a draft held back. They come with its invitation, so none is late. */
+export async function announceReleased(
+  work: Work,
+  actor: Membership,
+  papers: Paper[],
+): Promise<void> {
+  if (papers.length === 0) return;
+  await tellReaders(work, actor, reader => {
+    const theirs = papers.filter(paper => canOpen(reader, paper));
+    return theirs.length > 0 ? batchNotice(theirs) : null;
+  });
+}
+
+/** Call it before linking papers to a meeting or its agenda. Those new to its book are announced, if late. */
+export async function announceLinked(
+  work: Work,
+  actor: Membership,
+  meeting: Meeting,
+  papers: Paper[],
+): Promise<void> {
+  if (papers.length === 0 || !isLateFor(meeting, 'added', work.now)) return;
+  const agenda = await work.list('agendaItems', {
+    where: [['meetingId', '==', meeting.id]],
+  });
+  const added = papers.filter(
+    ({ id, meetingId }) =>
+      meetingId !== meeting.id &&
+      !agenda.some(({ documentIds }) => documentIds.includes(id)),
+  );
+  await tellReaders(work, actor, reader => {
+    const theirs = added.filter(paper => canOpen(reader, paper));
+    return theirs.length > 0 && canSee(reader, meeting)
+      ? lateNotice(theirs, 'added', meeting)
+      : null;
+  });
 }

@@ -8,11 +8,11 @@ export const deleteFolderAction = boardAction(deleteFolder, {
   target: (reader, { folderId }) => reader.require('folders', folderId),
   audit: ({ target }) => target.name,
   async run({ work, target: { id } }) {
-    const contents = await Promise.all([
-      work.list('folders', { where: [['parentId', '==', id]], limit: 1 }),
-      work.list('documents', { where: [['folderId', '==', id]], limit: 1 }),
+    const holds = await Promise.all([
+      work.has('folders', ['parentId', '==', id]),
+      work.has('documents', ['folderId', '==', id]),
     ]);
-    if (contents.flat().length > 0)
+    if (holds.includes(true))
       throw new Refusal(t('documents.folders.notEmpty'));
     work.delete('folders', id);
   },

@@ -3,13 +3,13 @@ import { Refusal } from '@domain/Refusal';
 import { t } from '@domain/text';
 import { storePaper } from '../access/papers';
 import { boardAction } from '../core/action';
-import { announceIfLate } from './announcePaper';
+import { announceLinked, announceReleased } from './announcePaper';
+import { onPaper } from './onPaper';
 import { checkedMeetingLink, requireChangeable } from './placement';
 import { paperTitled } from './titles';
 
 export const editPaperAction = boardAction(editPaper, {
-  allow: 'admin',
-  target: (reader, { documentId }) => reader.require('documents', documentId),
+  ...onPaper,
   audit: ({ input }) => input.title,
   async run({
     work,
@@ -33,7 +33,13 @@ export const editPaperAction = boardAction(editPaper, {
       title,
       folderId,
     });
-    if (meetingId !== target.meetingId)
-      await announceIfLate(work, paper, caller.userId);
+    if (target.heldForDraft) await announceReleased(work, caller, [paper]);
+    else if (meetingId)
+      await announceLinked(
+        work,
+        caller,
+        await work.require('meetings', meetingId),
+        [{ ...paper, meetingId: target.meetingId }],
+      );
   },
 });

@@ -1,7 +1,7 @@
 import { publishUpload } from '@domain/documents/contracts';
 import { t } from '@domain/text';
 import { boardAction } from '../core/action';
-import { announcePaper } from './announcePaper';
+import { announceUpload } from './announcePaper';
 import { folderNamed } from './folders';
 import { prepareUpload } from './prepareVersion';
 import { publishVersion } from './publishVersion';
@@ -26,11 +26,7 @@ export const publishUploadAction = boardAction(publishUpload, {
       ...input,
       folderId,
     });
-    await announcePaper(work, paper, {
-      actorId: caller.userId,
-      change: version.version > 1 ? 'replaced' : 'added',
-      sentWith,
-    });
+    await announceUpload(work, caller, paper, sentWith);
     return { documentId: paper.id, version: version.version };
   },
 });

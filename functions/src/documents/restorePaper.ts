@@ -1,11 +1,10 @@
 import { restorePaper } from '@domain/documents/contracts';
 import { storePaper } from '../access/papers';
 import { boardAction } from '../core/action';
+import { onPaper } from './onPaper';
 
 export const restorePaperAction = boardAction(restorePaper, {
-  allow: 'admin',
-  target: (reader, { documentId }) => reader.require('documents', documentId),
-  audit: ({ target }) => target.title,
+  ...onPaper,
   async run({ work, target }) {
     // The paper may have been withdrawn by withdrawing its last version.
     const current = await work.require('versions', target.currentVersionId);

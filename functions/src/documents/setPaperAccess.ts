@@ -3,13 +3,12 @@ import { widensAccess } from '@domain/documents/exposure';
 import { activeMembers } from '../access/members';
 import { storePaper } from '../access/papers';
 import { boardAction } from '../core/action';
+import { onPaper } from './onPaper';
 import { checkedAccess, requireChangeable } from './placement';
 import { settleExposed, standingVersions } from './versions';
 
 export const setPaperAccessAction = boardAction(setPaperAccess, {
-  allow: 'admin',
-  target: (reader, { documentId }) => reader.require('documents', documentId),
-  audit: ({ target }) => target.title,
+  ...onPaper,
   async run({ work, boardId, target, input }) {
     requireChangeable(target);
     const access = await checkedAccess(work, boardId, input);

@@ -1,6 +1,7 @@
 import type { Paper } from '@domain/documents/records';
 import { titleKey } from '@domain/documents/titles';
 import { TEXT_LIMITS } from '@domain/fields';
+import { cutTo } from '@domain/shorten';
 import type { Work } from '../core/Work';
 
 export async function paperTitled(
@@ -25,7 +26,7 @@ export async function unusedTitle(
 ): Promise<string> {
   for (let copy = 1; ; copy++) {
     const suffix = copy === 1 ? '' : ` (${copy})`;
-    const title = wanted.slice(0, TEXT_LIMITS.title - suffix.length) + suffix;
+    const title = cutTo(wanted, TEXT_LIMITS.title - suffix.length) + suffix;
     if (!(await paperTitled(work, boardId, title))) return title;
   }
 }

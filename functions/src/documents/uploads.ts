@@ -5,13 +5,9 @@ import { newId } from '@domain/ids';
 import type { Instant } from '@domain/time';
 import { fileStore } from '../core/files';
 import { defineJob } from '../core/jobs';
-import {
-  database,
-  notFound,
-  type Reader,
-  type SelectionOf,
-} from '../core/Reader';
-import { eraseAll, transact, type Work } from '../core/Work';
+import { notFound, type Reader, type SelectionOf } from '../core/Reader';
+import { sweepEach } from '../core/sweeps';
+import { eraseAll, type Work } from '../core/Work';
 
 const PER_SWEEP = 200;
 
@@ -61,11 +57,12 @@ export async function discardUpload(
   removeUploadJob.enqueue(work, { uploadId });
 }
 
-export async function discardUploads(
+export function discardUploads(
   selection: SelectionOf<'uploads'>,
 ): Promise<void> {
-  for (const { id } of await database.list('uploads', selection))
-    await transact(work => discardUpload(work, id));
+  return sweepEach('uploads', selection, (work, { id }) =>
+    discardUpload(work, id),
+  );
 }
 
 export function sweepAbandonedUploads(now: Instant): Promise<void> {

@@ -2,9 +2,11 @@ import type { EarlierVersions } from '@domain/documents/contracts';
 import type { Paper, Version } from '@domain/documents/records';
 import { Refusal } from '@domain/Refusal';
 import { t } from '@domain/text';
+import { retractNotice } from '../access/inbox';
 import { storePaper } from '../access/papers';
 import type { Reader } from '../core/Reader';
 import type { Work } from '../core/Work';
+import { lateNoticeKey } from './paperNotices';
 
 /** What a paper repeats of its current version. */
 export function asCurrent(
@@ -89,6 +91,9 @@ export async function setVersionWithdrawn(
 ): Promise<void> {
   work.set('versions', { ...version, withdrawn });
   const [newest] = await standingVersions(work, paper.id);
+  // It names the version to read.
+  if (newest?.id !== paper.currentVersionId)
+    await retractNotice(work, paper.id, lateNoticeKey(paper));
   await storePaper(work, {
     ...paper,
     ...(newest ? asCurrent(newest) : { withdrawn: true }),

@@ -1,11 +1,10 @@
 import { withdrawPaper } from '@domain/documents/contracts';
 import { storePaper } from '../access/papers';
 import { boardAction } from '../core/action';
+import { onPaper } from './onPaper';
 
 export const withdrawPaperAction = boardAction(withdrawPaper, {
-  allow: 'admin',
-  target: (reader, { documentId }) => reader.require('documents', documentId),
-  audit: ({ target }) => target.title,
+  ...onPaper,
   async run({ work, target }) {
     await storePaper(work, { ...target, withdrawn: true });
   },

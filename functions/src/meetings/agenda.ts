@@ -1,3 +1,4 @@
+import type { Paper } from '@domain/documents/records';
 import { newId } from '@domain/ids';
 import { AGENDA_LIMITS } from '@domain/meetings/agenda';
 import type { AgendaItem, Meeting } from '@domain/meetings/records';
@@ -63,15 +64,17 @@ export async function requireOpenAgenda(
     throw new Refusal(t('meetings.errors.minutesApproved'));
 }
 
+/** Checks the presenter and the papers, and returns the papers. */
 export async function checkItemDetails(
   reader: Reader,
   boardId: string,
   { presenterUserId, documentIds }: ItemDetails,
-): Promise<void> {
-  await Promise.all([
-    presenterUserId && requireActiveMember(reader, boardId, presenterUserId),
-    ...documentIds.map(id => reader.requireOnBoard('documents', id, boardId)),
-  ]);
+): Promise<Paper[]> {
+  if (presenterUserId)
+    await requireActiveMember(reader, boardId, presenterUserId);
+  return Promise.all(
+    documentIds.map(id => reader.requireOnBoard('documents', id, boardId)),
+  );
 }
 
 export function storeChangedItems(

@@ -9,7 +9,7 @@ export const createMeeting = boardAction(contracts.createMeeting, {
   allow: 'admin',
   target: namedBoard,
   audit: ({ input }) => input.title,
-  async run({ work, boardId, input }) {
+  async run({ work, boardId, caller, input }) {
     const draft = work.set('meetings', {
       ...(await checkDetails(work, boardId, input)),
       id: newId(),
@@ -29,7 +29,7 @@ export const createMeeting = boardAction(contracts.createMeeting, {
       );
       await copyItems(work, draft, await agendaOf(work, earlier.id));
     }
-    if (input.publish) await publish(work, draft);
+    if (input.publish) await publish(work, caller, draft);
     return { meetingId: draft.id };
   },
 });

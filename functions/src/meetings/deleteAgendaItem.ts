@@ -1,10 +1,9 @@
-import { commentsOn } from '@domain/discussion/threads';
 import { renumbered } from '@domain/meetings/agenda';
 import * as contracts from '@domain/meetings/contracts';
 import { refreshPapers } from '../access/papers';
 import { boardAction } from '../core/action';
-import { retractNotices } from '../core/notify';
 import { dropItemDecisions } from '../decisions/meetingChanges';
+import { dropThread } from '../discussion/dropThread';
 import { onAgendaItem, requireOpenAgenda, storeChangedItems } from './agenda';
 
 export const deleteAgendaItem = boardAction(contracts.deleteAgendaItem, {
@@ -15,10 +14,7 @@ export const deleteAgendaItem = boardAction(contracts.deleteAgendaItem, {
     const actionItems = await work.list('actionItems', {
       where: [['agendaItemId', '==', item.id]],
     });
-    const comments = await work.list(
-      'comments',
-      commentsOn({ subjectType: 'agendaItem', subjectId: item.id }),
-    );
+    await dropThread(work, { subjectType: 'agendaItem', subjectId: item.id });
 
     work.delete('agendaItems', item.id);
     storeChangedItems(
@@ -28,8 +24,7 @@ export const deleteAgendaItem = boardAction(contracts.deleteAgendaItem, {
     );
     for (const actionItem of actionItems)
       work.set('actionItems', { ...actionItem, agendaItemId: null });
-    for (const { id } of comments) work.delete('comments', id);
-    await retractNotices(work, item.id, async () => false);
+
     await refreshPapers(work, item.documentIds);
   },
 });

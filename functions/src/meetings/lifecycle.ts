@@ -61,13 +61,7 @@ export const meetingsLifecycle: Lifecycle = {
     }
   },
 
-  async usesCommittee(work, committeeId) {
-    const found = await work.list('meetings', {
-      where: [['committeeId', '==', committeeId]],
-      limit: 1,
-    });
-    return found.length > 0;
-  },
+  usesCommittee: (work, id) => work.has('meetings', ['committeeId', '==', id]),
 
   eraseUser: userId =>
     eraseAll('attendance', { where: [['userId', '==', userId]] }),

@@ -1,10 +1,14 @@
-import { meetingAudience } from '@domain/access';
+import { isNarrower, meetingAudience } from '@domain/access';
 import type { Meeting, Rsvp } from '@domain/meetings/records';
 import { isRsvpOpen, reminderTime, rsvpClosesAt } from '@domain/meetings/rsvp';
 import type { Instant } from '@domain/time';
-import { retractHiddenNotices } from '../access/members';
+import { retractHiddenNotices, retractNotice } from '../access/inbox';
 import type { Work } from '../core/Work';
-import { resolutionsFollowMeeting } from '../decisions/meetingChanges';
+import {
+  resolutionsFollowMeeting,
+  rollCallFollowsMeeting,
+} from '../decisions/meetingChanges';
+import { readingReminderKey } from '../reader/remindToRead';
 import { sendNews, withdrawInvitations, type News } from './invitations';
 
 interface Change {
@@ -81,10 +85,13 @@ export async function storeMeeting(work: Work, change: Change): Promise<void> {
     remindAt: nextReminder(change, work.now),
   });
   await resolutionsFollowMeeting(work, meeting);
+  await rollCallFollowsMeeting(work, meeting);
   for (const userId of askAgain ? invitedTo(meeting) : added)
     storeRsvp(work, meeting, userId, 'pending');
   for (const userId of dropped) work.delete('attendance', userId, meeting.id);
 
+  if (news)
+    await retractNotice(work, meeting.id, readingReminderKey(meeting.id));
   // A meeting that is entered or corrected after the event is news to nobody.
   if (Math.max(before.endAt, after.endAt) > work.now) {
     await Promise.all([
@@ -93,9 +100,6 @@ export async function storeMeeting(work: Work, change: Change): Promise<void> {
       withdrawInvitations(work, { ...before, calendarSequence }, dropped),
     ]);
   }
-  if (
-    dropped.length > 0 ||
-    without(before.audience, meeting.audience).length > 0
-  )
-    await retractHiddenNotices(work, meeting);
+  if (dropped.length > 0 || isNarrower(meeting, before))
+    await retractHiddenNotices(work, meeting.id);
 }

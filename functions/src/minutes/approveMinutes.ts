@@ -10,11 +10,11 @@ import { folderNamed } from '../documents/folders';
 import { prepareServerPdf } from '../documents/prepareVersion';
 import { publishVersion } from '../documents/publishVersion';
 import { onMeeting } from '../meetings/meetingRules';
+import { unprintableIn } from '../pdf/typeface';
+import { typeset } from '../pdf/typeset';
 import { announceMinutes } from './announce';
 import { refreshParts } from './parts';
 import { filingsFor, unapprovedMinutes } from './sources';
-import { unprintableIn } from './typeface';
-import { typeset } from './typeset';
 
 function requireAsSeen({ status, revision }: Minutes, seen: number): void {
   if (status !== 'circulated')
@@ -36,9 +36,7 @@ export const approveMinutes = boardAction(contracts.approveMinutes, {
 
     const files = [];
     for (const { printout } of filings) {
-      const bytes = new Uint8Array(
-        await (await typeset(printout)).arrayBuffer(),
-      );
+      const bytes = new Uint8Array(await typeset(printout));
       files.push(await prepareServerPdf({ boardId, userId }, bytes));
     }
     return { approval, filings, files };

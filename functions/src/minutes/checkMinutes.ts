@@ -1,9 +1,9 @@
 import * as contracts from '@domain/minutes/contracts';
 import { boardAction } from '../core/action';
 import { onMeeting } from '../meetings/meetingRules';
+import { unprintableIn } from '../pdf/typeface';
 import { refreshParts } from './parts';
 import { filingsFor, unapprovedMinutes } from './sources';
-import { unprintableIn } from './typeface';
 
 export const checkMinutes = boardAction(contracts.checkMinutes, {
   ...onMeeting,

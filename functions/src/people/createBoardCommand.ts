@@ -42,7 +42,7 @@ async function main(): Promise<string> {
     z.object({ GCLOUD_PROJECT: z.string().min(1) }),
     process.env,
   );
-  await createFirstBoard(
+  const outcome = await createFirstBoard(
     {
       name: data.board,
       companyName: data.company,
@@ -50,7 +50,7 @@ async function main(): Promise<string> {
     },
     data.admin,
   );
-  return t('people.command.created', { ...data, project });
+  return t(`people.command.${outcome}`, { ...data, project });
 }
 
 main().then(console.log, (error: Error) => {

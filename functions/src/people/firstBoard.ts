@@ -2,14 +2,18 @@ import { newBoardId } from '@domain/ids';
 import type { Board } from '@domain/people/records';
 import { Refusal } from '@domain/Refusal';
 import { t } from '@domain/text';
+import { administratorIds } from '../access/members';
 import { transact } from '../core/Work';
 import { dropInvitation, sendInvitation } from './invitations';
 
-/** Until someone has joined, doing it again replaces the invitation, which mends a mistyped address. */
+/**
+ * Invites an administrator to a new board, or to one that has lost its last. Until
+ * they have joined, doing it again replaces the invitation, which mends a mistyped address.
+ */
 export function createFirstBoard(
   board: Pick<Board, 'name' | 'companyName' | 'timeZone'>,
   email: string,
-): Promise<void> {
+): Promise<'created' | 'recovered'> {
   return transact(async work => {
     const [earlier] = await work.list('boards', {
       where: [
@@ -18,18 +22,22 @@ export function createFirstBoard(
       ],
     });
     const boardId = earlier?.id ?? newBoardId();
-    const ofBoard = { where: [['boardId', '==', boardId]] } as const;
-    if ((await work.list('memberships', ofBoard)).length > 0)
+    if ((await administratorIds(work, boardId)).length > 0)
       throw new Refusal(t('people.command.exists', board));
-    for (const { id } of await work.list('invitations', ofBoard))
-      dropInvitation(work, id);
-
-    work.set('boards', {
-      ...board,
-      id: boardId,
-      watermark: true,
-      quorum: null,
+    const ofBoard = ['boardId', '==', boardId] as const;
+    const replaced = await work.list('invitations', {
+      where: [ofBoard, ['role', '==', 'admin']],
     });
+    for (const { id } of replaced) dropInvitation(work, id);
+
+    const isInUse = await work.has('memberships', ofBoard);
+    if (!isInUse)
+      work.set('boards', {
+        ...board,
+        id: boardId,
+        watermark: true,
+        quorum: null,
+      });
     sendInvitation(work, {
       boardId,
       email,
@@ -37,5 +45,6 @@ export function createFirstBoard(
       role: 'admin',
       title: '',
     });
+    return isInUse ? 'recovered' : 'created';
   });
 }

@@ -9,7 +9,6 @@ import { joinBoardAction } from './joinBoard';
 import { joinWithPasswordAction } from './joinWithPassword';
 import { leaveBoardAction } from './leaveBoard';
 import { openInvitationAction } from './openInvitation';
-import { purgeInboxJob } from './removal';
 import { removeMemberAction } from './removeMember';
 import { requestCodeAction } from './requestCode';
 import { resendInvitationAction } from './resendInvitation';
@@ -38,6 +37,6 @@ export const peopleArea: Area = {
     saveCommitteeAction,
     deleteCommitteeAction,
   ],
-  jobs: [mailCodeJob, purgeInboxJob],
+  jobs: [mailCodeJob],
   sweeps: [eraseExpiredCodes],
 };

@@ -3,7 +3,7 @@ import { INVITATION_DAYS } from '@domain/people/limits';
 import type { Invitation } from '@domain/people/records';
 import { t } from '@domain/text';
 import { DAY } from '@domain/time';
-import { activeMembers } from '../access/members';
+import { administratorIds } from '../access/members';
 import { notify } from '../core/notify';
 import type { Work } from '../core/Work';
 import { admit } from './admission';
@@ -45,11 +45,9 @@ export async function acceptInvitation(
     invitationId,
   );
   dropInvitation(work, invitationId);
-  const administratorIds = (await activeMembers(work, boardId))
-    .filter(member => member.role === 'admin')
-    .map(member => member.userId);
+  const toBeTold = await administratorIds(work, boardId);
   await admit(work, 'people.joinBoard', { boardId, userId, role, title });
-  await notify(work, administratorIds, {
+  await notify(work, toBeTold, {
     boardId,
     topic: 'board',
     title: t('people.notices.joined', { name: fullName }),

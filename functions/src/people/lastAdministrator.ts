@@ -5,7 +5,7 @@ import { activeMembers } from '../access/members';
 import type { Reader } from '../core/Reader';
 
 /** An administrator who has asked for deletion does not count as another. */
-export async function isLastAdministrator(
+async function isLastAdministrator(
   reader: Reader,
   { boardId, userId, role, status }: Membership,
 ): Promise<boolean> {

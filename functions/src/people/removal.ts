@@ -1,25 +1,11 @@
 import type { Membership } from '@domain/people/records';
 import { storeMemberships } from '../access/memberships';
-import { defineJob } from '../core/jobs';
-import { eraseAll, type Work } from '../core/Work';
-
-type Place = Pick<Membership, 'boardId' | 'userId'>;
-
-export const purgeInboxJob = defineJob<Place>(
-  'purgeInbox',
-  ({ boardId, userId }) =>
-    eraseAll('notifications', {
-      where: [
-        ['boardId', '==', boardId],
-        ['userId', '==', userId],
-      ],
-    }),
-);
+import type { Work } from '../core/Work';
 
 /** Takes away a person's seats, chairs and membership. It does not check for a last administrator. */
 export async function removeFromBoard(
   work: Work,
-  { boardId, userId }: Place,
+  { boardId, userId }: Pick<Membership, 'boardId' | 'userId'>,
 ): Promise<void> {
   const committees = await work.list('committees', {
     where: [['boardId', '==', boardId]],
@@ -37,5 +23,4 @@ export async function removeFromBoard(
   await storeMemberships(work, boardId, [
     { userId, status: 'removed', votes: false },
   ]);
-  purgeInboxJob.enqueue(work, { boardId, userId });
 }

@@ -7,11 +7,13 @@ import { formatInstant } from '@domain/time';
 import { requireActiveMember } from '../access/members';
 import { boardAction } from '../core/action';
 import { notify } from '../core/notify';
+import { onMeeting } from '../meetings/meetingRules';
+
+export const readingReminderKey = (meetingId: string): string =>
+  `reading_${meetingId}`;
 
 export const remindToRead = boardAction(remindToReadContract, {
-  allow: 'admin',
-  target: (reader, { meetingId }) => reader.require('meetings', meetingId),
-  audit: ({ target }) => target.title,
+  ...onMeeting,
   async run({ work, boardId, target: meeting, input: { userIds } }) {
     if (!canRemindFor(meeting))
       throw new Refusal(t('reader.preparation.notComing'));
@@ -30,7 +32,7 @@ export const remindToRead = boardAction(remindToReadContract, {
     await notify(work, userIds, {
       boardId,
       topic: 'documents',
-      key: `reading_${meeting.id}`,
+      key: readingReminderKey(meeting.id),
       title: t('reader.preparation.noticeTitle', { meeting: meeting.title }),
       body: t('reader.preparation.noticeBody', {
         time: formatInstant(

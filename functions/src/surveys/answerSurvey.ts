@@ -1,4 +1,5 @@
 import { createHmac } from 'node:crypto';
+import { canSee } from '@domain/access';
 import { newId } from '@domain/ids';
 import { Refusal } from '@domain/Refusal';
 import { answersSchema } from '@domain/surveys/answers';
@@ -9,25 +10,29 @@ import { t } from '@domain/text';
 import { dayIn } from '@domain/time';
 import { boardAction } from '../core/action';
 import { parse } from '../core/runner';
-import { sealSurvey } from './closing';
+import { requireRoomFor, sealSurvey } from './closing';
 import { namedSurvey, requireOpen } from './target';
 
 export const answerSurveyAction = boardAction(answerSurvey, {
   allow: 'anyMember',
   target: namedSurvey,
   audit: null,
-  async run({ work, target: survey, caller: { userId }, input }) {
+  async run({ work, target: survey, caller, input }) {
+    const { userId } = caller;
     const completion = await work.get(
       'surveyCompletions',
       completionId(survey.id, userId),
     );
-    if (!completion)
+    if (!completion || !canSee(caller, survey))
       throw new Refusal(t('surveys.answer.notAsked'), {
         code: 'permission-denied',
       });
     if (completion.submitted)
       throw new Refusal(t('surveys.errors.alreadyAnswered'));
     requireOpen(survey, work.now);
+
+    const answers = parse(answersSchema(survey.questions), input.answers);
+    requireRoomFor(survey, answers);
 
     const secret = await work.require('surveySecrets', survey.id);
     work.set('surveyResponses', {
@@ -36,7 +41,7 @@ export const answerSurveyAction = boardAction(answerSurvey, {
       respondentKey: secret.salt
         ? createHmac('sha256', secret.salt).update(userId).digest('hex')
         : userId,
-      answers: parse(answersSchema(survey.questions), input.answers),
+      answers,
       submittedAt: dayIn(work.now, 'UTC'),
       batch: batchOf(secret.responseCount),
     });

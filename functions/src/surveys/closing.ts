@@ -1,9 +1,27 @@
 import { newId } from '@domain/ids';
-import type { Survey, SurveyResponse } from '@domain/surveys/records';
+import { Refusal } from '@domain/Refusal';
+import type { Answers, Survey, SurveyResponse } from '@domain/surveys/records';
 import { isFrozen } from '@domain/surveys/results';
 import { surveyStatusAt } from '@domain/surveys/standing';
+import { t } from '@domain/text';
 import type { Work } from '../core/Work';
 import { completionsOf } from './opening';
+
+/** Closing deletes and rewrites them all in one commit, which Firestore limits to 10 MiB. */
+const BYTES_OF_ALL_RESPONSES = 4_000_000;
+
+/** Everyone who is asked has an equal share, so that a survey can always be closed. */
+export function requireRoomFor(survey: Survey, answers: Answers): void {
+  const share = BYTES_OF_ALL_RESPONSES / survey.askedCount;
+  const size = Buffer.byteLength(JSON.stringify(answers));
+  if (size > share)
+    throw new Refusal(
+      t('surveys.errors.answersTooLong', {
+        percent: Math.ceil(100 - (100 * share) / size),
+      }),
+      { code: 'invalid-argument' },
+    );
+}
 
 export const responsesTo = (
   work: Work,

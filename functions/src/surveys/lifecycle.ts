@@ -3,13 +3,7 @@ import type { Lifecycle } from '../core/area';
 import { eraseAll, transact } from '../core/Work';
 
 export const surveysLifecycle: Lifecycle = {
-  usesCommittee: async (work, committeeId) =>
-    (
-      await work.list('surveys', {
-        where: [['asked', '==', committeeId]],
-        limit: 1,
-      })
-    ).length > 0,
+  usesCommittee: (work, id) => work.has('surveys', ['asked', '==', id]),
 
   /** Every answer stays in the results; named ones lose their name. */
   async eraseUser(userId) {

@@ -8,10 +8,7 @@ import {
 } from '@domain/access';
 import { bothTexts } from '@domain/minutes/edits';
 import { readersOfItem, readersOfMeeting } from '@domain/minutes/readers';
-import {
-  printable,
-  unprintableIn,
-} from '../../../functions/src/minutes/typeface';
+import { printable, unprintableIn } from '../../../functions/src/pdf/typeface';
 
 const COMMITTEES = ['audit', 'pay', 'risk'];
 const USERS = ['ann', 'bo', 'cy', 'di'];

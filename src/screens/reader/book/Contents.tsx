@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { Row, type RowProps } from '@components/common/Row';
 import { RowGroup } from '@components/common/RowGroup';
 import { Tag } from '@components/common/Tag';
+import { percentOf } from '@domain/percent';
 import type { Chapter } from '@domain/reader/book';
-import { percentRead } from '@domain/reader/reading';
 
 const TAG_TONES = {
   recused: 'grey',
@@ -52,7 +52,7 @@ export function Contents({
         const label =
           state === 'opened'
             ? t('reader.percent', {
-                percent: percentRead(pagesRead, pageCount),
+                percent: percentOf(pagesRead, pageCount),
               })
             : t(`reader.book.${state}`);
         const pages = t('reader.pages', { count: pageCount });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Svg, { Rect } from 'react-native-svg';
 import { Inline, Stack } from '@components/common/Layout';
 import { Text } from '@components/common/Text';
-import { percentOf } from '@domain/surveys/results';
+import { percentOf } from '@domain/percent';
 import { useColors } from '@theme/ThemeProvider';
 
 const BAR = { height: 10, rx: 5 };

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { Circle } from 'react-native-svg';
 import { Hero } from '@components/common/Hero';
+import { percentOf } from '@domain/percent';
 import type { Survey } from '@domain/surveys/records';
-import { percentOf } from '@domain/surveys/results';
 import { useColors } from '@theme/ThemeProvider';
 import { summaryOf } from '../surveyWording';
 

@@ -130,7 +130,7 @@ export async function typeset({
   subtitle,
   footer,
   blocks,
-}: Printout): Promise<Blob> {
+}: Printout): Promise<Buffer> {
   // Loaded on use, since it would slow the start of every function.
   const PdfDocument: Pdf = require('pdfkit');
   const pdf = new PdfDocument({
@@ -147,5 +147,5 @@ export async function typeset({
   for (const block of blocks) writeBlock(pdf, block);
   writeFooters(pdf, footer);
   pdf.end();
-  return new Blob([await buffer(pdf)], { type: 'application/pdf' });
+  return buffer(pdf);
 }
