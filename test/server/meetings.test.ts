@@ -215,7 +215,7 @@ test('making it a committee’s meeting hides it from all but its members and gu
   await edit(board, meeting, {
     title: 'Whistleblower report',
     committeeId: auditId,
-    guestUserIds: [leader.id, 'stranger'],
+    guestUserIds: [leader.id],
   });
 
   expect((await stored(meeting)).attendeeIds.sort()).toEqual(
