@@ -1,12 +1,11 @@
 export const account = {
   audit: { eraseAccount: 'Left the board and had their data deleted' },
   mailFooter:
-    '{{board}}, {{company}}\nOpen Gavelbook for the details, or to choose which mail you get.',
+    '{{board}}, {{company}}\nOpen Gavelbook for the details, or to choose which emails you get.',
   unreadTag: '{{shown}} new',
   more: {
     board: 'This board',
     directory: 'Directory',
-    resolutions: 'Decisions',
     surveys: 'Surveys',
     announcements: 'Announcements',
     interests: 'Interests',
@@ -32,11 +31,10 @@ export const account = {
     title: 'Settings',
     account: 'Account',
     profileHint: 'Name, photo and contact details',
-    choicesHint: 'What you hear about, in the app and by mail',
+    choicesHint: 'What you hear about, in the app and by email',
     device: 'This device',
     appearance: 'Appearance',
     appearances: { system: 'Automatic', light: 'Light', dark: 'Dark' },
-    storage: 'Storage',
     storageHint: 'Papers saved for reading offline',
     privacy: 'Security and privacy',
     deletionHint: 'Leave every board and erase your account',
@@ -67,9 +65,9 @@ export const account = {
     alerts: 'Badges and alerts',
     alertsHint:
       'What you turn off still reaches Notifications, already marked as read.',
-    mail: 'Mail',
+    mail: 'Email',
     mailHint:
-      'Meeting mail carries your calendar invitations. Sign-in codes are always sent.',
+      'Meeting emails carry your calendar invitations. Sign-in codes are always sent.',
     topics: {
       meetings: 'Meetings',
       documents: 'Documents',
@@ -104,7 +102,7 @@ export const account = {
       account: 'Your account, profile, photo and contact details',
       reading: 'Your notes, highlights and reading history',
       writing: 'Your comments, travel plans and register of interests',
-      mail: 'Your invitations, notifications and waiting mail',
+      mail: 'Your invitations, notifications and unsent emails',
       name: 'Your name on the audit log and on named survey answers',
     },
     keptTitle: 'What stays with the board',
@@ -113,7 +111,7 @@ export const account = {
       writing:
         'Papers, announcements and other people’s writing, which may name you',
       answers: 'Anonymous survey answers, which cannot be traced to you',
-      mail: 'Mail sent to colleagues, including one that tells your administrators of this request',
+      mail: 'Emails sent to colleagues, including one that tells your administrators of this request',
     },
     successorTitle: 'First, name an administrator',
     successorHint: 'You are its only administrator. Choose who takes over.',

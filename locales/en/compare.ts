@@ -1,6 +1,5 @@
 export const compare = {
   title: 'Compare',
-  version: 'Version {{version}}',
   withdrawnVersion: 'Version {{version}} (withdrawn)',
 
   choose: { before: 'Earlier version', after: 'Later version' },

@@ -91,7 +91,7 @@ export const decisions = {
     take: 'Take the roll call',
     save: 'Save roll call',
     notTaken: 'Not taken yet',
-    empty: 'Nobody is invited to this meeting.',
+    empty: 'Nobody is invited to this meeting',
     fromRsvps: 'Fill in from RSVPs',
     restPresent: 'Mark the rest present',
     voter: 'Voting',
@@ -112,7 +112,7 @@ export const decisions = {
     drafts: 'Drafts',
     open: 'Open for voting',
     register: 'Register',
-    empty: { issued: 'No decisions yet.', drafts: 'No drafts.' },
+    empty: { issued: 'No resolutions yet', drafts: 'No drafts' },
     emptyHint:
       'An administrator puts a resolution on an agenda item, or in writing between meetings.',
   },
@@ -125,7 +125,6 @@ export const decisions = {
   editor: {
     create: 'New resolution',
     edit: 'Edit resolution',
-    save: 'Save draft',
     title: 'Title',
     text: 'Wording',
     textStart: 'That the board…',
@@ -133,7 +132,6 @@ export const decisions = {
     vote: 'The vote',
     threshold: 'Majority',
     body: 'Decided by',
-    wholeBoard: 'The whole board',
     deadline: 'Deadline',
     deadlineHint: 'In {{zone}} time. Voting closes by itself then.',
   },
@@ -160,7 +158,7 @@ export const decisions = {
     closeMessage:
       '{{progress}} The outcome is final. As the votes stand, it will be:\n\n{{result}}',
     remind: 'Remind',
-    reminded: 'Reminder sent',
+    remindMessage: 'It goes to those who have not voted.',
     withdraw: 'Withdraw',
     withdrawQuestion: 'Withdraw this resolution?',
     withdrawMessage:
@@ -186,7 +184,7 @@ export const decisions = {
     note: 'Each person is told what you record, and a vote that they cast themselves always stands. Tap a choice again to clear it.',
     restFor: 'Mark the rest in favour',
     ownVote: 'Cast their own vote',
-    empty: 'Nobody can vote now.',
+    empty: 'Nobody can vote now',
     save: 'Record votes',
     saved_zero: 'Votes recorded',
     saved_one:
@@ -195,7 +193,6 @@ export const decisions = {
       'Recorded. {{count}} people had cast their own votes, which stand.',
   },
   papers: {
-    version: 'Version {{version}}',
     superseded: 'This is the version put to the vote. There is a newer one.',
     closed: 'Closed to you by a recusal',
   },
@@ -239,7 +236,7 @@ export const decisions = {
     everyone: 'Whole board',
     search: 'Search interests',
     note: 'You and this board’s administrators see your register. When an interest touches an agenda item or a resolution, declare it there.',
-    empty: 'No interests registered.',
+    empty: 'No interests registered',
     emptyHint:
       'Directorships, shareholdings, employment and close family ties belong here.',
     add: 'Add an interest',

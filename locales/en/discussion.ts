@@ -48,9 +48,8 @@ export const discussion = {
     add: 'New announcement',
     new: 'New',
     to: 'To',
-    wholeBoard: 'Whole board',
     toHint:
-      'They are told in the app and by mail. Administrators see every announcement.',
+      'They are told in the app and by email. Administrators see every announcement.',
     subject: 'Subject',
     message: 'Message',
     post: 'Post announcement',
@@ -61,7 +60,7 @@ export const discussion = {
     remove: {
       title: 'Delete this announcement?',
       message:
-        'It is removed for everyone. Mail that was already sent cannot be called back.',
+        'It is removed for everyone. Email that was already sent cannot be called back.',
     },
   },
 };

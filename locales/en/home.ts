@@ -25,7 +25,6 @@ export const home = {
     today: 'Today',
     inDays_one: 'Tomorrow',
     inDays_other: 'In {{count}} days',
-    online: 'Video call',
     none: 'No meeting is coming up',
     noneHint: 'The next one appears here once it is published.',
   },
@@ -35,19 +34,19 @@ export const home = {
   },
   shortcuts: {
     title: 'Shortcuts',
-    meeting: 'Schedule',
+    meeting: 'Plan a meeting',
     upload: 'Add papers',
     actionItem: 'Assign action',
     invite: 'Invite people',
     surveys: 'Run a survey',
-    engagement: 'Who has read',
+    engagement: 'Engagement',
   },
   setUp: {
     title: 'Get your board ready',
     progress: '{{done}} of {{all}} steps done',
     people: {
       title: 'Invite your directors',
-      detail: 'Each gets a code by mail to join with.',
+      detail: 'Each gets an email with a code to join.',
     },
     meeting: {
       title: 'Schedule the first meeting',
@@ -62,7 +61,7 @@ export const home = {
     title: 'All my boards',
     subtitle: 'Meetings and action items',
     private:
-      'Put together on this device: no board learns of another. Times are your local time.',
+      'Only you see this list: no board learns of your others. Times are in your local time.',
     clashes: '{{count}} of your meetings clash.',
     clash: 'Clash',
     clashesWith: 'Overlaps {{title}} ({{board}})',

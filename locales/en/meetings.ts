@@ -19,7 +19,6 @@ export const meetings = {
     hours: '{{hours}} h',
     both: '{{hours}} h {{minutes}} min',
   },
-  wholeBoard: 'Whole board',
   byVideo: 'By video',
   joinByVideo: 'Join by video',
   duplicate: 'Duplicate',
@@ -71,7 +70,6 @@ export const meetings = {
       'Guests see the meeting and its agenda, but not papers restricted to the committee.',
     copyNote:
       'The agenda of “{{title}}” is copied. Only deferred items keep their papers.',
-    saveDraft: 'Save as draft',
     saveAndInvite: 'Save and invite',
     saveChanges: 'Save and notify',
   },
@@ -148,17 +146,13 @@ export const meetings = {
     people_one: '{{count}} attendee',
     people_other: '{{count}} attendees',
     guest: 'Guest',
-    empty: 'Nobody is invited.',
+    empty: 'Nobody is invited',
     adminHint: 'Tap a person to record their answer.',
     answerFor: 'Answer for {{name}}',
   },
   remind: {
-    action: 'Send a reminder',
-    question: 'Send a reminder?',
     message_one: 'It goes to the one person who has not answered.',
     message_other: 'It goes to the {{count}} people who have not answered.',
-    confirm: 'Send',
-    done: 'Reminder sent',
   },
   agenda: {
     title: 'Agenda',
@@ -171,8 +165,6 @@ export const meetings = {
     emptyHint: 'They appear here as your secretary adds them.',
     emptyAdminHint: 'Add each item with its presenter, time and papers.',
     slot: '{{time}} · {{length}}',
-    papers_one: '{{count}} paper',
-    papers_other: '{{count}} papers',
     planned: '{{planned}} planned of {{length}}',
     tooLong: 'The agenda is {{length}} longer than the meeting.',
     presenterNotInvited:
@@ -208,8 +200,6 @@ export const meetings = {
       deferred: 'Defer',
       pending: 'Mark pending',
     },
-    moveUp: 'Move up',
-    moveDown: 'Move down',
     deleteQuestion: 'Delete this item?',
     deleteMessage:
       '“{{title}}” goes for good, with its comments and draft resolutions. Its papers and action items stay.',

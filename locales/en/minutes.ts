@@ -19,8 +19,6 @@ export const minutes = {
   filed: 'Filed papers',
   share: 'Share or print {{title}}',
   shareLogged: 'Sharing or printing a paper is recorded in the audit log.',
-  pages_one: '1 page',
-  pages_other: '{{count}} pages',
   editor: {
     add: 'Add text',
     edit: 'Edit text',

@@ -39,7 +39,7 @@ export const people = {
   switcher: {
     title: 'Your boards',
     empty: 'You are not on any board yet. Ask your secretary for an invite.',
-    current: 'Open',
+    current: 'Current',
     allBoards: 'All my boards',
     allBoardsHint: 'Meetings and action items in one list',
     join: 'Join a board',
@@ -96,7 +96,7 @@ export const people = {
     title: 'Invite people',
     list: 'Email addresses',
     listExample: 'Ann Lee <ann@company.com>, raj@company.com',
-    listHint: 'Type them, or paste from a mail or a spreadsheet.',
+    listHint: 'Type them, or paste from an email or a spreadsheet.',
     understood_one: '{{count}} person to invite',
     understood_other: '{{count}} people to invite',
     again: 'Already invited; this replaces that invitation',
@@ -187,13 +187,13 @@ export const people = {
     lastAdministrator:
       '{{board}} needs an administrator. Name another one first.',
     shortPassword: 'Use at least {{min}} characters.',
-    codeLength: 'Enter the {{digits}} digits from the mail.',
+    codeLength: 'Enter the {{digits}} digits from the email.',
     wrongCode:
-      'That code is wrong, used, expired or was tried too often. Check the latest mail, or ask for a new code.',
+      'That code is wrong, used, expired or was tried too often. Check the latest email, or ask for a new code.',
     tooManyTries:
       'Too many wrong codes were tried for this address. Try again in a day.',
     tooManyCodes:
-      'Too many codes were asked for. Use the latest mail, or try again in a day.',
+      'Too many codes were asked for. Use the latest email, or try again in a day.',
     hasAccount:
       'This address already has an account. Sign in, and enter the code under “Join a board”.',
     beingDeleted:

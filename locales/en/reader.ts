@@ -1,12 +1,7 @@
 export const reader = {
   audit: { remindToRead: 'Sent a reading reminder' },
-  pages_one: '1 page',
-  pages_other: '{{count}} pages',
-  papers_one: '1 paper',
-  papers_other: '{{count}} papers',
   page: 'Page {{page}}',
   pageOf: 'Page {{page}} of {{pageCount}}',
-  version: 'Version {{version}}',
   percent: '{{percent}}%',
   percentRead: '{{percent}}% read',
   notOpened: 'Not opened',
@@ -128,7 +123,7 @@ export const reader = {
   },
   engagement: {
     title: 'Engagement',
-    mine: 'Your reading',
+    mine: 'My reading',
     notice:
       'Administrators can see which pages you have viewed. They never see your private notes.',
     noticeSeen: 'Got it',
@@ -164,10 +159,7 @@ export const reader = {
     unopened_other: '{{count}} papers not opened',
     remind_one: 'Remind {{names}}',
     remind_other: 'Remind {{count}} people',
-    remindQuestion: 'Send a reminder?',
-    remindMessage: 'It goes to {{names}}, in the app and by mail.',
-    remindConfirm: 'Send reminder',
-    reminded: 'Reminder sent',
+    remindMessage: 'It goes to {{names}}, in the app and by email.',
     notComing: 'Reminders are for published meetings that have not ended.',
     notAttending: 'Someone on the list is no longer invited to this meeting.',
     noticeTitle: 'Papers to read: {{meeting}}',

@@ -38,7 +38,8 @@ export const signInText = {
   },
   join: {
     title: 'Join your board',
-    subtitle: 'Enter the address that was invited, and the code from the mail.',
+    subtitle:
+      'Enter the address that was invited, and the code from the email.',
     sentTo: 'Enter the code from the invitation sent to {{email}}.',
     continue: 'Continue',
     joined: 'You have joined {{board}}. Sign in to open it.',
@@ -52,9 +53,9 @@ export const signInText = {
   },
   reset: {
     title: 'Reset your password',
-    subtitle: 'We will mail you a code.',
+    subtitle: 'We will email you a code.',
     send: 'Send the code',
-    codeTitle: 'Check your mail',
+    codeTitle: 'Check your email',
     codeSubtitle:
       'If {{email}} has an account, a code is on its way. It works for {{minutes}} minutes.',
     password: 'New password',
@@ -70,12 +71,12 @@ export const signInText = {
 
 Open the Gavelbook app, tap "I have an invitation", and enter {{email}} and this code. If you are already signed in, tap your board's name and then "Join a board".
 
-The code works once, until {{until}}. Do not pass it on. If you did not expect this mail, ignore it.`,
+The code works once, until {{until}}. Do not pass it on. If you did not expect this email, ignore it.`,
     resetSubject: 'Reset your Gavelbook password',
     reset: `Your code: {{code}}
 
 Enter it in the Gavelbook app to choose a new password. It works once, for {{minutes}} minutes.
 
-Do not pass it on. If you did not ask for it, ignore this mail: your password stays as it is.`,
+Do not pass it on. If you did not ask for it, ignore this email: your password stays as it is.`,
   },
 };

@@ -59,8 +59,6 @@ export const surveys = {
     addQuestion: 'Add question',
     question: 'Question',
     questionActions: 'Actions for question {{number}}',
-    moveUp: 'Move up',
-    moveDown: 'Move down',
     duplicate: 'Duplicate',
     type: 'Answer',
     types: {
@@ -77,10 +75,14 @@ export const surveys = {
     required: 'Required',
     optional: 'Optional',
     preview: 'Preview',
-    saveDraft: 'Save draft',
     publish: 'Publish',
-    fixedOnceOpen:
-      'Once the survey opens, its questions, who is asked and its anonymity cannot change.',
+    publishQuestion: {
+      title: 'Publish this survey?',
+      message:
+        'Those who are asked are told when it opens. From then on, its questions, who is asked and its anonymity cannot change.',
+      confirmLabel: 'Publish',
+    },
+    deleteQuestion: 'Delete this question?',
   },
   answer: {
     anonymousTitle: 'Your answers are anonymous',
@@ -94,15 +96,20 @@ export const surveys = {
     draftNotKept:
       'This device is full, so your draft is not saved. Send your answers before you close the app.',
     send: 'Send answers',
+    sendQuestion: {
+      title: 'Send your answers?',
+      message: 'You answer once, and cannot change your answers afterwards.',
+      confirmLabel: 'Send',
+      cancelLabel: 'Not yet',
+    },
     thanks: 'Thank you. Your answers are in.',
     notAsked: 'You were not asked to answer this survey.',
     closed: 'This survey has closed.',
   },
   manage: {
     results: 'Results',
-    remind: 'Send a reminder',
-    reminded: 'Those who have not answered were reminded.',
-    extend: 'Extend',
+    remindMessage: 'It goes to those who have not answered.',
+    extend: 'Extend the deadline',
     close: 'Close now',
     closeQuestion: 'Close this survey?',
     closeMessage: 'Nobody can answer after this, and it cannot be reopened.',
@@ -130,7 +137,7 @@ export const surveys = {
     average: 'Average',
     outOf: 'average out of {{max}}',
     change: '{{change}} since last time',
-    share: '{{count}} · {{percent}}%',
+    share: '{{percent}}% ({{count}})',
     answeredBy: 'Who has answered',
     export: 'Share as CSV',
     columns: {

@@ -9,7 +9,6 @@ export const travel = {
   journey: 'Journey',
   stay: 'Stay',
   saved: 'Travel details saved',
-  schedule: 'The meeting starts {{start}} and ends {{end}}.',
   zoneHint: '{{place}} time',
   arrives: 'Arrives {{time}}',
   departs: 'Departs {{time}}',

@@ -11,6 +11,10 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { mergedEdit } from '@domain/mergedEdit';
+import {
+  useFeedback,
+  type Question,
+} from '@components/modals/FeedbackProvider';
 import { t } from '@domain/text';
 import { useExplain } from './useAction';
 
@@ -31,6 +35,8 @@ interface Options<Values extends FieldValues, Parsed, Result> {
   defaults: NoInfer<Values>;
   /** The defaults follow a record that others may edit meanwhile. Saving keeps their changes too. */
   shared?: boolean;
+  /** What to ask once the values are valid, if saving them cannot be undone. */
+  ask?(parsed: NoInfer<Parsed>): Question | false;
   /** A server action takes `values`, as typed, and parses them again with the same schema. */
   save(values: NoInfer<Values>, parsed: NoInfer<Parsed>): Promise<Result>;
   onSaved?(result: Result): void;
@@ -41,10 +47,12 @@ export function useSchemaForm<Values extends FieldValues, Parsed, Result>({
   schema,
   defaults,
   shared,
+  ask,
   save,
   onSaved,
 }: Options<Values, Parsed, Result>): SchemaForm<Values> {
   const explain = useExplain();
+  const { confirm } = useFeedback();
   const form = useForm<Values>({
     defaultValues: defaults as DefaultValues<Values>,
     resolver: zodResolver(schema as z.ZodType<FieldValues, Values>, undefined, {
@@ -72,7 +80,10 @@ export function useSchemaForm<Values extends FieldValues, Parsed, Result>({
     async values => {
       setFailure(null);
       try {
-        const result = await save(values, schema.parse(values));
+        const parsed = schema.parse(values);
+        const question = ask?.(parsed);
+        if (question && !(await confirm(question))) return;
+        const result = await save(values, parsed);
         form.reset(values);
         setOutcome({ result });
       } catch (error) {

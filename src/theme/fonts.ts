@@ -36,3 +36,15 @@ export const textStyles = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textStyles;
+
+/** How far text follows the system's size. Large type and capitals would soon break within words. */
+export const scaleLimits: Partial<Record<TextVariant, number>> & {
+  body: number;
+} = {
+  body: 2,
+  display: 1.5,
+  heading: 1.5,
+  button: 1.5,
+  label: 1.6,
+  section: 1.6,
+};

@@ -6,6 +6,7 @@ import {
   openTab,
   shown,
   tap,
+  tapAndConfirm,
   test,
 } from '../support/browser';
 import { answer, openSurvey } from '../support/surveys';
@@ -72,13 +73,13 @@ test('a secretary builds a survey, and a director answers it across an offline r
   await tap(secretary, 'Done');
   await tap(secretary, 'Actions for question 2');
   await tap(secretary, 'Move up');
-  await tap(secretary, 'Publish');
+  await tapAndConfirm(secretary, 'Publish');
   await expect(secretary.getByTestId('field-asked')).toContainText(
     'ask at least 3 people',
   );
   await tap(secretary, /Who is asked/);
   await secretary.getByRole('radio', { name: /Everyone/ }).click();
-  await tap(secretary, 'Publish');
+  await tapAndConfirm(secretary, 'Publish');
 
   await tap(director, /Away day/);
   await expect(shown(director, 'Your answers are anonymous')).toBeVisible();
@@ -92,7 +93,7 @@ test('a secretary builds a survey, and a director answers it across an offline r
   await tap(director, 'Send answers');
   await expect(shown(director, 'Please answer this question.')).toBeVisible();
   await director.getByRole('radio', { name: '4' }).click();
-  await tap(director, 'Send answers');
+  await tapAndConfirm(director, 'Send answers', 'Send');
   await expect(
     shown(director, 'Thank you. Your answers are in.'),
   ).toBeVisible();

@@ -8,6 +8,7 @@ import {
   goOnline,
   shown,
   tap,
+  tapAndConfirm,
   test,
 } from '../support/browser';
 import { addAgendaItem, scheduleMeeting } from '../support/meetings';
@@ -17,14 +18,6 @@ import { newBoard, newPerson } from '../support/world';
 const box = (page, name) => page.getByRole('textbox', { name });
 const openMeeting = page => page.getByTestId('next-meeting').click();
 const ITEM = '1. Supplier contract';
-
-async function tapAndConfirm(page, name, answer = name) {
-  await tap(page, name);
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: answer, exact: true })
-    .click();
-}
 
 test('a secretary and three directors hold a meeting, and its approved minutes agree with the screens', async ({
   device,

@@ -51,6 +51,14 @@ export const button = (page: Page, name: string | RegExp) =>
 export const tap = (page: Page, name: string | RegExp) =>
   button(page, name).last().click();
 
+export async function tapAndConfirm(page: Page, name: string, answer = name) {
+  await tap(page, name);
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: answer, exact: true })
+    .click();
+}
+
 export const openTab = (page: Page, name: string) =>
   page.getByRole('tab', { name }).click();
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { corners } from '@theme/radius';
 import { space } from '@theme/spacing';
 import { themedStyles } from '@theme/ThemeProvider';
@@ -12,6 +12,13 @@ import { Tag } from './Tag';
 import { Text } from './Text';
 
 const FIGURES_OVERLAP = 30;
+const LETTER_WIDTH = 13;
+
+/** A title moves under the avatar sooner than break its longest word. */
+const roomFor = (title: string): number =>
+  Math.max(...title.split(/[\s-]/).map(word => word.length)) *
+  LETTER_WIDTH *
+  PixelRatio.getFontScale();
 
 export type HeroProps = {
   title: string;
@@ -49,9 +56,9 @@ export function Hero({
       >
         <NavyBackdrop />
         {status ? <Tag tone="capsule" label={status} /> : null}
-        <Inline gap="md">
+        <Inline wrap gap="md">
           {leading}
-          <Stack grow gap="xs">
+          <Stack gap="xs" style={[styles.words, { flexBasis: roomFor(title) }]}>
             <Text variant="heading" color="onNavy">
               {title}
             </Text>
@@ -91,6 +98,7 @@ const useStyles = themedStyles(colors => ({
     borderRadius: corners.hero,
     padding: 18,
   },
+  words: { flexGrow: 1, flexShrink: 1 },
   underFigures: { paddingBottom: FIGURES_OVERLAP + space.page },
   figures: { marginTop: -FIGURES_OVERLAP, marginHorizontal: space.md },
 }));

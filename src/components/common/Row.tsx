@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Tappable } from '@components/buttons/Tappable';
 import type { Tone } from '@theme/colors';
 import { space } from '@theme/spacing';
@@ -8,6 +8,11 @@ import { Icon, type Glyph } from './Icon';
 import { IconTile } from './IconTile';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
+
+/** The room that the words keep before a tag moves under them. */
+const WORDS_WIDTH = 130;
+/** From this size of text, the words need the icon's room. */
+const LARGE_TEXT = 1.5;
 
 export type RowProps = {
   title: string;
@@ -42,15 +47,16 @@ export function Row({
   children,
   testID,
 }: RowProps): ReactElement {
+  const fontScale = PixelRatio.getFontScale();
   const content = (
     <>
       {leading ??
-        (icon && (
+        (icon && fontScale < LARGE_TEXT && (
           <IconTile icon={icon} tone={tone} size={compact ? 38 : undefined} />
         ))}
       <Stack grow gap="sm">
         <Inline wrap gap="xs" justify="space-between">
-          <View style={styles.words}>
+          <View style={[styles.words, { flexBasis: WORDS_WIDTH * fontScale }]}>
             <Text variant={compact ? 'strong' : 'title'}>{title}</Text>
             {[detail].flat().map((line, index) =>
               line ? (
@@ -102,6 +108,6 @@ const styles = StyleSheet.create({
   },
   compact: { paddingVertical: 10 },
   besideControl: { paddingRight: space.xs },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
   control: { paddingRight: space.sm },
 });

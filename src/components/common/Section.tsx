@@ -1,13 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Tappable } from '@components/buttons/Tappable';
+import {
+  TextButton,
+  type TextButtonProps,
+} from '@components/buttons/TextButton';
 import { space } from '@theme/spacing';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
 
 export type SectionProps = {
   title: string;
-  action?: { label: string; onPress(): void } | false;
+  action?: TextButtonProps | false;
   children?: ReactNode;
   testID?: string;
 };
@@ -24,13 +27,7 @@ export function Section({
         <Text variant="section" color="redText" role="heading">
           {title}
         </Text>
-        {action && (
-          <Tappable onPress={() => action.onPress()} style={styles.action}>
-            <Text variant="detailStrong" color="goldText" align="right">
-              {action.label}
-            </Text>
-          </Tappable>
-        )}
+        {action && <TextButton {...action} />}
       </Inline>
       {children}
     </Stack>
@@ -39,6 +36,4 @@ export function Section({
 
 const styles = StyleSheet.create({
   section: { marginTop: space.sm },
-  // The target overlaps the gaps around the label, so that it does not widen them.
-  action: { marginVertical: -space.md, flexShrink: 1 },
 });

@@ -72,7 +72,11 @@ export function TabStrip({ tabs }: TabStripProps): ReactElement {
       role="tablist"
       style={[
         styles.strip,
-        { paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+        {
+          paddingBottom: bottom,
+          paddingLeft: left + space.xs,
+          paddingRight: right + space.xs,
+        },
       ]}
     >
       {tabs.map(tab => (

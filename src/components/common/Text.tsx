@@ -4,7 +4,7 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 import type { ColorName } from '@theme/colors';
-import { textStyles, type TextVariant } from '@theme/fonts';
+import { scaleLimits, textStyles, type TextVariant } from '@theme/fonts';
 import { useColors } from '@theme/ThemeProvider';
 
 export type TextProps = NativeTextProps & {
@@ -23,6 +23,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={scaleLimits[variant] ?? scaleLimits.body}
       {...rest}
       style={[
         SHRINKS,

@@ -58,5 +58,6 @@ export const useFieldStyles = themedStyles(colors => ({
     borderColor: colors.outline,
     backgroundColor: colors.inset,
   },
+  choice: { paddingVertical: 6 },
   invalid: { borderColor: colors.redText },
 }));

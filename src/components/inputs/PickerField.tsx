@@ -54,7 +54,7 @@ export function PickerField<Values extends FieldValues>({
       <Tappable
         aria-label={t('common.labelled', { label, value: shown })}
         onPress={() => setOpen(true)}
-        style={[frame.box, fieldState.invalid && frame.invalid]}
+        style={[frame.box, frame.choice, fieldState.invalid && frame.invalid]}
       >
         <Inline justify="space-between">
           <Text color={value ? 'text' : 'secondary'} numberOfLines={2}>

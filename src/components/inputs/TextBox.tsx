@@ -1,6 +1,6 @@
 import type { ComponentRef, ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { textStyles } from '@theme/fonts';
+import { scaleLimits, textStyles } from '@theme/fonts';
 import { themedStyles, useColors } from '@theme/ThemeProvider';
 import { useFieldStyles } from './FieldFrame';
 import { useFocusFollowing } from './FieldScroller';
@@ -54,6 +54,7 @@ export function TextBox({
   return (
     <TextInput
       aria-label={label}
+      maxFontSizeMultiplier={scaleLimits.body}
       placeholderTextColor={useColors().secondary}
       {...KINDS[kind]}
       {...rest}

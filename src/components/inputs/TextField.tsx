@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { FieldFrame, type FieldProps } from './FieldFrame';
+import { PasswordBox } from './PasswordBox';
 import { TextBox, type TextBoxProps } from './TextBox';
 
 export type TextFieldProps<Values extends FieldValues> = FieldProps<Values> &
@@ -14,6 +15,8 @@ export function TextField<Values extends FieldValues>({
   ...box
 }: TextFieldProps<Values>): ReactElement {
   const { field, fieldState } = useController({ control, name });
+  const isPassword = box.kind === 'password' || box.kind === 'newPassword';
+  const Box = isPassword ? PasswordBox : TextBox;
   return (
     <FieldFrame
       name={name}
@@ -21,7 +24,7 @@ export function TextField<Values extends FieldValues>({
       hint={hint}
       error={fieldState.error?.message}
     >
-      <TextBox
+      <Box
         {...box}
         ref={field.ref}
         label={label}

@@ -1,6 +1,5 @@
 import Building from 'lucide-react-native/icons/building';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import Network from 'lucide-react-native/icons/network';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -18,11 +17,6 @@ export function AdministrationSection(): ReactElement {
       icon: Users,
       title: t('account.more.members'),
       onPress: () => navigate('Members'),
-    },
-    {
-      icon: Network,
-      title: t('account.more.committees'),
-      onPress: () => navigate('Committees'),
     },
     {
       icon: ChartColumn,

@@ -13,15 +13,12 @@ import { auditLabel, WHOLE_LOG, type AuditFilter } from '@domain/account/audit';
 import type { AuditEntry } from '@domain/serverRecords';
 import { formatDay, formatInstant } from '@domain/time';
 import { useAuditLog } from '@hooks/useAuditLog';
-import { useBoard } from '@hooks/useBoard';
 import { useNamesOf } from '@hooks/useCard';
-import { Page } from '@screens/shared/Page';
+import { BoardPage } from '@screens/shared/BoardPage';
+import { dotted } from '@utils/dotted';
 import { AuditFilterSheet } from './AuditFilterSheet';
 import { DayList } from './DayList';
 import { PersonAvatar } from './PersonAvatar';
-
-const joined = (...parts: (string | null)[]): string =>
-  parts.filter(Boolean).join(' · ');
 
 function AuditRow({ entry }: { entry: AuditEntry }): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +29,7 @@ function AuditRow({ entry }: { entry: AuditEntry }): ReactElement {
       leading={<PersonAvatar userId={actorId} size={38} />}
       title={auditLabel(action)}
       detail={[
-        joined(aboutUserId && nameOf(aboutUserId), title),
+        dotted(aboutUserId && nameOf(aboutUserId), title),
         t('account.auditLog.byline', {
           name: nameOf(actorId),
           time: formatInstant(at, 'time'),
@@ -46,7 +43,7 @@ function AuditRow({ entry }: { entry: AuditEntry }): ReactElement {
 function useFilterSummary({ subject, actorId, until }: AuditFilter): string {
   const { t } = useTranslation();
   const nameOf = useNamesOf(actorId ? [actorId] : []);
-  return joined(
+  return dotted(
     subject && t(`account.auditLog.areas.${subject}`),
     actorId && nameOf(actorId),
     until && t('account.auditLog.untilDay', { day: formatDay(until) }),
@@ -57,12 +54,11 @@ export function AuditLogScreen(): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'account.auditLog' });
   const [filter, setFilter] = useState(WHOLE_LOG);
   const [choosing, setChoosing] = useState(false);
-  const board = useBoard();
   const log = useAuditLog(filter);
   const summary = useFilterSummary(filter);
 
   return (
-    <Page title={t('title')} subtitle={board.data?.name}>
+    <BoardPage title={t('title')}>
       <Band>
         <Inline>
           <Stack grow>
@@ -104,6 +100,6 @@ export function AuditLogScreen(): ReactElement {
           onClose={() => setChoosing(false)}
         />
       )}
-    </Page>
+    </BoardPage>
   );
 }

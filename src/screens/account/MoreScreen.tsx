@@ -4,7 +4,8 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Gavel from 'lucide-react-native/icons/gavel';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import Scale from 'lucide-react-native/icons/scale';
+import Handshake from 'lucide-react-native/icons/handshake';
+import Network from 'lucide-react-native/icons/network';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,6 +42,7 @@ export function MoreScreen(): ReactElement {
           leading={<PersonAvatar userId={userId} size={60} ringed />}
           title={profile?.fullName ?? ''}
           subtitle={title || profile?.email}
+          onPress={() => navigate('Profile')}
         />
         <Section title={t('account.more.board')}>
           <RowGroup>
@@ -59,8 +61,14 @@ export function MoreScreen(): ReactElement {
             />
             <Row
               compact
+              icon={Network}
+              title={t('account.more.committees')}
+              onPress={() => navigate('Committees')}
+            />
+            <Row
+              compact
               icon={Gavel}
-              title={t('account.more.resolutions')}
+              title={t('decisions.list.title')}
               tag={newOf('resolution')}
               onPress={() => navigate('Resolutions')}
             />
@@ -80,7 +88,7 @@ export function MoreScreen(): ReactElement {
             />
             <Row
               compact
-              icon={Scale}
+              icon={Handshake}
               title={t('account.more.interests')}
               onPress={() => navigate('Interests')}
             />

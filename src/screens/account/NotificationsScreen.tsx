@@ -5,10 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { markAllRead } from '@domain/account/contracts';
 import { useAction, useTask } from '@hooks/useAction';
-import { useBoard } from '@hooks/useBoard';
 import { useInbox, useUnreadCount } from '@hooks/useNotifications';
 import { useMembership } from '@hooks/useSession';
-import { Page } from '@screens/shared/Page';
+import { BoardPage } from '@screens/shared/BoardPage';
 import type { ScreenProps } from '@typings/routes';
 import { DayList } from './DayList';
 import { NotificationRow } from './NotificationRow';
@@ -18,15 +17,13 @@ export function NotificationsScreen({
 }: ScreenProps<'Notifications'>): ReactElement {
   const { t } = useTranslation();
   const { boardId } = useMembership();
-  const board = useBoard();
   const inbox = useInbox();
   const unreadCount = useUnreadCount(boardId);
   const markAll = useAction(markAllRead);
   const { busy, run } = useTask();
   return (
-    <Page
+    <BoardPage
       title={t('account.inbox.title')}
-      subtitle={board.data?.name}
       actions={[
         unreadCount > 0 && {
           icon: CheckCheck,
@@ -51,6 +48,6 @@ export function NotificationsScreen({
         timeOf={notice => notice.createdAt}
         renderItem={notice => <NotificationRow notice={notice} />}
       />
-    </Page>
+    </BoardPage>
   );
 }

@@ -99,7 +99,7 @@ export function SettingsScreen({
             <Row
               compact
               icon={HardDrive}
-              title={t('account.settings.storage')}
+              title={t('reader.storage.title')}
               detail={t('account.settings.storageHint')}
               onPress={() => navigate('Storage')}
             />

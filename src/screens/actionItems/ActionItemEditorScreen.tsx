@@ -5,7 +5,6 @@ import { Card } from '@components/common/Card';
 import { DateTimeField } from '@components/inputs/DateTimeField';
 import { PickerField } from '@components/inputs/PickerField';
 import { TextField } from '@components/inputs/TextField';
-import { useFeedback } from '@components/modals/FeedbackProvider';
 import {
   actionItemFields,
   createActionItem,
@@ -13,19 +12,20 @@ import {
 } from '@domain/actionItems/contracts';
 import { DUE_SOON_DAYS } from '@domain/actionItems/due';
 import type { ActionItem } from '@domain/actionItems/records';
-import { addDays, formatInstant } from '@domain/time';
+import { addDays } from '@domain/time';
 import { useAction } from '@hooks/useAction';
 import { useActionItem, useBoardToday } from '@hooks/useActionItems';
 import {
   useActionItemSource,
   useSourceChoices,
 } from '@hooks/useActionItemSource';
-import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useCloseWhenSaved } from '@hooks/useCloseWhenSaved';
 import { useColleagues } from '@hooks/useDirectory';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { useMembership } from '@hooks/useSession';
 import { personOption } from '@screens/people/personOption';
 import { FormPage } from '@screens/shared/FormPage';
+import { meetingOption } from '@screens/shared/options';
 import { PageWhenLoaded } from '@screens/shared/PageWhenLoaded';
 import type { ScreenProps } from '@typings/routes';
 
@@ -36,8 +36,6 @@ type EditorProps = {
 
 function Editor({ from, item }: EditorProps): ReactElement {
   const { t } = useTranslation();
-  const { goBack } = useAppNavigation();
-  const { toast } = useFeedback();
   const { boardId } = useMembership();
   const create = useAction(createActionItem);
   const edit = useAction(editActionItem);
@@ -66,10 +64,9 @@ function Editor({ from, item }: EditorProps): ReactElement {
         ? edit({ actionItemId: item.id, item: fields })
         : create({ boardId, item: fields }));
     },
-    onSaved() {
-      toast(t(item ? 'common.saved' : 'actionItems.assigned'));
-      goBack();
-    },
+    onSaved: useCloseWhenSaved(
+      t(item ? 'common.saved' : 'actionItems.assigned'),
+    ),
   });
   const { control } = form;
   const meetingId = useWatch({ control, name: 'meetingId' });
@@ -120,11 +117,7 @@ function Editor({ from, item }: EditorProps): ReactElement {
           }
           options={[
             { value: '', label: t('common.none') },
-            ...meetings.map(meeting => ({
-              value: meeting.id,
-              label: meeting.title,
-              detail: formatInstant(meeting.startAt, 'weekdayDate'),
-            })),
+            ...meetings.map(meetingOption),
           ]}
         />
       </Card>

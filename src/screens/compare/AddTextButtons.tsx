@@ -7,12 +7,12 @@ import { Inline } from '@components/common/Layout';
 import { Loaded } from '@components/common/Loaded';
 import type { Option } from '@components/inputs/Chips';
 import { OptionSheet } from '@components/modals/OptionSheet';
-import { pathTo } from '@domain/documents/folderTree';
-import { formatInstant } from '@domain/time';
+import { folderPaths } from '@domain/documents/folderTree';
 import { useFolders } from '@hooks/usePapers';
 import { useSearchableMeetings } from '@hooks/useSearch';
 import { useOnline } from '@hooks/useSession';
 import type { Live } from '@typings/live';
+import { meetingOption } from '@screens/shared/options';
 import { mapLive } from '@utils/live';
 
 export type TextSource = { kind: 'meeting' | 'folder'; id: string };
@@ -37,21 +37,13 @@ export function AddTextButtons({
   const [choosing, setChoosing] = useState<TextSource['kind'] | null>(null);
   const options: Record<TextSource['kind'], Live<Option<string>[]>> = {
     meeting: mapLive(useSearchableMeetings(choosing === 'meeting'), meetings =>
-      meetings.map(({ id, title, startAt }) => ({
-        value: id,
-        label: title,
-        detail: formatInstant(startAt, 'weekdayDate'),
-      })),
+      meetings.map(meetingOption),
     ),
     folder: mapLive(useFolders(), folders =>
-      (choosing === 'folder' ? folders : [])
-        .map(({ id }) => ({
-          value: id,
-          label: pathTo(folders, id)
-            .map(({ name }) => name)
-            .join(' › '),
-        }))
-        .sort((a, b) => a.label.localeCompare(b.label)),
+      folderPaths(choosing === 'folder' ? folders : []).map(({ id, path }) => ({
+        value: id,
+        label: path,
+      })),
     ),
   };
 

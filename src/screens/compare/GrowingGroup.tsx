@@ -1,9 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button } from '@components/buttons/Button';
+import type { ReactElement, ReactNode } from 'react';
 import { RowGroup } from '@components/common/RowGroup';
-
-const STEP = 25;
+import { useShowMore } from '@components/common/useShowMore';
 
 export type GrowingGroupProps<Item> = {
   items: Item[];
@@ -20,20 +17,12 @@ export function GrowingGroup<Item>({
   head,
   children,
 }: GrowingGroupProps<Item>): ReactElement {
-  const { t } = useTranslation();
-  const [count, setCount] = useState(first);
+  const [shown, showMore] = useShowMore(items, first);
   return (
     <RowGroup>
       {head}
-      {items.slice(0, count).map(children)}
-      {items.length > count && (
-        <Button
-          compact
-          variant="bare"
-          label={t('common.showMore')}
-          onPress={() => setCount(count + STEP)}
-        />
-      )}
+      {shown.map(children)}
+      {showMore}
     </RowGroup>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Tappable } from '@components/buttons/Tappable';
+import { TextButton } from '@components/buttons/TextButton';
 import { Card } from '@components/common/Card';
 import { Inline, Stack } from '@components/common/Layout';
 import { Row } from '@components/common/Row';
@@ -44,11 +44,10 @@ export function SearchGaps({
           <Text variant="detail">{summary.filter(Boolean).join(' ')}</Text>
         </Stack>
         {gaps.length > 0 && (
-          <Tappable onPress={() => setListing(true)}>
-            <Text variant="detailStrong" color="goldText">
-              {t('compare.search.seeWhich')}
-            </Text>
-          </Tappable>
+          <TextButton
+            label={t('compare.search.seeWhich')}
+            onPress={() => setListing(true)}
+          />
         )}
       </Inline>
       {gaps.some(({ reason }) => reason === 'notSaved') && addButtons}

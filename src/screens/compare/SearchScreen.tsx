@@ -7,7 +7,7 @@ import { Scroller } from '@components/common/Scroller';
 import { StateMessage } from '@components/common/StateMessage';
 import { SearchBox } from '@components/inputs/SearchBox';
 import { patternFor } from '@domain/compare/search/find';
-import { Page } from '@screens/shared/Page';
+import { BoardPage } from '@screens/shared/BoardPage';
 import { AddTextButtons, type TextSource } from './AddTextButtons';
 import { SavingTextBar } from './SavingTextBar';
 import { SearchResults } from './SearchResults';
@@ -30,7 +30,7 @@ export function SearchScreen(): ReactElement {
     <AddTextButtons disabled={adding !== null} onPick={setAdding} />
   );
   return (
-    <Page title={t('compare.search.title')}>
+    <BoardPage title={t('compare.search.title')}>
       <Band>
         <SearchBox
           autoFocus
@@ -52,6 +52,6 @@ export function SearchScreen(): ReactElement {
           {addButtons}
         </Scroller>
       )}
-    </Page>
+    </BoardPage>
   );
 }

@@ -22,7 +22,7 @@ function OldNote({ note, version, onLeave }: OldNoteProps): ReactElement {
   return (
     <OwnNoteRow
       note={{ ...note, quote }}
-      where={t('compare.version', { version: version.version })}
+      where={t('common.version', { version: version.version })}
       onPress={() => {
         onLeave();
         navigation.push('Viewer', { documentId, versionId, page });

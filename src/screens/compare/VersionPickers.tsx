@@ -38,7 +38,7 @@ export function VersionPickers({
     formatInstant(pair[side].uploadedAt, 'date'),
   );
   const nameOf = ({ version, withdrawn }: Version): string =>
-    t(withdrawn ? 'compare.withdrawnVersion' : 'compare.version', { version });
+    t(withdrawn ? 'compare.withdrawnVersion' : 'common.version', { version });
 
   /** A choice that passes the other side takes its own neighbour there. */
   function choose(side: Side, index: number): void {
@@ -60,12 +60,18 @@ export function VersionPickers({
               value: nameOf(pair[side]),
             })}
             onPress={() => setChoosing(side)}
-            style={[frame.box, styles.picker]}
+            style={[frame.box, frame.choice, styles.picker]}
           >
             <Inline gap="xs">
               <Stack grow gap="none">
-                <Text variant="title">{nameOf(pair[side])}</Text>
-                <Text variant="caption" color="secondary">
+                <Text variant="title" maxFontSizeMultiplier={1.4}>
+                  {nameOf(pair[side])}
+                </Text>
+                <Text
+                  variant="caption"
+                  color="secondary"
+                  maxFontSizeMultiplier={1.4}
+                >
                   {formatInstant(
                     pair[side].uploadedAt,
                     days.before === days.after ? 'dateTime' : 'date',

@@ -34,7 +34,7 @@ export function AttachedPapersSection({
       ? {
           icon: FileText,
           detail: [
-            t('decisions.papers.version', { version }),
+            t('common.version', { version }),
             paper.currentVersion > version && t('decisions.papers.superseded'),
           ],
           onPress: () => navigation.navigate('Viewer', target),

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { PickerField } from '@components/inputs/PickerField';
 import { SwitchField } from '@components/inputs/SwitchField';
 import { TextField } from '@components/inputs/TextField';
-import { useFeedback } from '@components/modals/FeedbackProvider';
 import { declareConflict } from '@domain/decisions/contracts';
 import type {
   Declaration,
@@ -29,7 +28,6 @@ export function DeclarationSheet({
   ...subject
 }: DeclarationSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { confirm } = useFeedback();
   const me = useMembership();
   const isAdmin = me.role === 'admin';
   const nameOf = useNameOf();
@@ -42,34 +40,33 @@ export function DeclarationSheet({
       nature: earlier?.nature ?? '',
       recused: earlier?.recused ?? true,
     },
+    ask: declared =>
+      declared.recused &&
+      !earlier?.recused && {
+        title:
+          declared.userId === me.userId
+            ? t('decisions.declarations.recuseSelf')
+            : t('decisions.declarations.recuseOther', {
+                name: nameOf(declared.userId),
+              }),
+        message: t('decisions.declarations.recuseMessage'),
+        confirmLabel: t('decisions.declarations.recuse'),
+      },
     save: useAction(declareConflict),
     onSaved: onClose,
   });
   const { control } = form;
-  const [userId, nature, recused] = useWatch({
+  const [userId, nature] = useWatch({
     control,
-    name: ['userId', 'nature', 'recused'],
+    name: ['userId', 'nature'],
   });
-
-  async function save(): Promise<void> {
-    const mustAsk = recused && !earlier?.recused && (await form.trigger());
-    const question = {
-      title:
-        userId === me.userId
-          ? t('decisions.declarations.recuseSelf')
-          : t('decisions.declarations.recuseOther', { name: nameOf(userId) }),
-      message: t('decisions.declarations.recuseMessage'),
-      confirmLabel: t('decisions.declarations.recuse'),
-    };
-    if (!mustAsk || (await confirm(question))) await form.submit();
-  }
 
   return (
     <FormSheet
       title={t('decisions.declarations.declare')}
       form={form}
       saveLabel={t('decisions.declarations.save')}
-      onSave={save}
+
       onClose={onClose}
     >
       {isAdmin && (

@@ -1,5 +1,5 @@
 import Handshake from 'lucide-react-native/icons/handshake';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@components/buttons/IconButton';
@@ -79,7 +79,7 @@ export function DeclarationsSection({
           isAdmin &&
           !locked && (
             <IconButton
-              icon={Trash2}
+              icon={Trash}
               label={t('decisions.declarations.removeOf', { name })}
               onPress={askToRemove}
             />

@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import Vote from 'lucide-react-native/icons/vote';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -68,7 +68,7 @@ export function DraftControls({ draft }: DraftControlsProps): ReactElement {
             grow
             compact
             variant="redOutlined"
-            icon={Trash2}
+            icon={Trash}
             label={t('common.delete')}
             disabled={busy}
             onPress={askToDelete}

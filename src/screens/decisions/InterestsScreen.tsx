@@ -13,12 +13,11 @@ import { Segments } from '@components/inputs/Segments';
 import type { Interest } from '@domain/decisions/records';
 import { periodText } from '@domain/decisions/wording';
 import { matchesSearch } from '@domain/fold';
-import { useBoard } from '@hooks/useBoard';
 import { useNameOf } from '@hooks/useDirectory';
 import { useInterests } from '@hooks/useInterests';
 import { useMembership } from '@hooks/useSession';
 import { PersonAvatar } from '@screens/account/PersonAvatar';
-import { Page } from '@screens/shared/Page';
+import { BoardPage } from '@screens/shared/BoardPage';
 import { mapLive } from '@utils/live';
 import { InterestSheet } from './InterestSheet';
 
@@ -40,10 +39,7 @@ export function InterestsScreen(): ReactElement {
   );
 
   return (
-    <Page
-      title={t('decisions.interests.title')}
-      subtitle={useBoard().data?.name}
-    >
+    <BoardPage title={t('decisions.interests.title')}>
       {me.role === 'admin' && (
         <Band>
           <Segments
@@ -105,6 +101,6 @@ export function InterestsScreen(): ReactElement {
       {editing && (
         <InterestSheet {...editing} onClose={() => setEditing(null)} />
       )}
-    </Page>
+    </BoardPage>
   );
 }

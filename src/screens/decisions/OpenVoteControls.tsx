@@ -20,6 +20,7 @@ import { resultText, turnoutText } from '@domain/decisions/wording';
 import { useAction, useTask } from '@hooks/useAction';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useColleagues } from '@hooks/useDirectory';
+import { useReminder } from '@screens/shared/useReminder';
 
 export type OpenVoteControlsProps = {
   resolution: Resolution;
@@ -42,6 +43,10 @@ export function OpenVoteControls({
   const people = useColleagues().data;
   const target = { resolutionId: resolution.id };
   const progress = t('decisions.open.awaited', { count: awaited });
+  const reminder = useReminder(
+    () => remind(target),
+    t('decisions.open.remindMessage'),
+  );
   const lesser = { grow: true, compact: true, disabled: busy };
 
   const askToClose = (): Promise<boolean> =>
@@ -100,11 +105,7 @@ export function OpenVoteControls({
               variant="outlined"
               icon={BellRing}
               label={t('decisions.open.remind')}
-              onPress={() =>
-                run(() => remind(target), {
-                  done: t('decisions.open.reminded'),
-                })
-              }
+              {...reminder}
             />
           )}
           <Button

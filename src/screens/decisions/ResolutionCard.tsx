@@ -10,6 +10,7 @@ import { numberText, tallyText } from '@domain/decisions/wording';
 import { formatInstant } from '@domain/time';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useNow } from '@hooks/useNow';
+import { dotted } from '@utils/dotted';
 import { standingOf } from './standing';
 
 export type ResolutionCardProps = { resolution: Resolution };
@@ -36,7 +37,7 @@ export function ResolutionCard({
       detail={
         isDecided(resolution)
           ? [
-              `${numberText(resolution.number)} · ${closedOn}`,
+              dotted(numberText(resolution.number), closedOn),
               tallyText(resolution.result.tally),
             ]
           : [t(`decisions.thresholds.${threshold}`), closedOn ?? closes]

@@ -20,6 +20,7 @@ import { useCommittees } from '@hooks/useBoard';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { LinkedPapersField } from '@screens/meetings/agenda/LinkedPapersField';
 import { FormPage } from '@screens/shared/FormPage';
+import { committeeOption } from '@screens/shared/options';
 
 export type ResolutionFormProps = {
   board: Board;
@@ -67,7 +68,7 @@ export function ResolutionForm({
       title={t(`decisions.editor.${draft ? 'edit' : 'create'}`)}
       subtitle={isWritten(origin) ? t('decisions.written') : item?.title}
       form={form}
-      saveLabel={t('decisions.editor.save')}
+      saveLabel={t('common.saveDraft')}
     >
       <Card>
         <TextField
@@ -108,11 +109,8 @@ export function ResolutionForm({
                 name="committeeId"
                 label={t('decisions.editor.body')}
                 options={[
-                  { value: '', label: t('decisions.editor.wholeBoard') },
-                  ...committees.map(({ id, name }) => ({
-                    value: id,
-                    label: name,
-                  })),
+                  { value: '', label: t('common.wholeBoard') },
+                  ...committees.map(committeeOption),
                 ]}
               />
               <DateTimeField

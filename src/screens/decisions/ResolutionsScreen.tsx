@@ -1,6 +1,6 @@
 import Gavel from 'lucide-react-native/icons/gavel';
 import SearchX from 'lucide-react-native/icons/search-x';
-import Share from 'lucide-react-native/icons/share';
+import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddButton } from '@components/buttons/AddButton';
@@ -13,10 +13,9 @@ import type { Resolution } from '@domain/decisions/records';
 import { searchResolutions } from '@domain/decisions/register';
 import { useTask } from '@hooks/useAction';
 import { useAppNavigation } from '@hooks/useAppNavigation';
-import { useBoard } from '@hooks/useBoard';
 import { usePendingResolutions, useRegister } from '@hooks/useResolutions';
 import { useIsAdmin } from '@hooks/useSession';
-import { Page } from '@screens/shared/Page';
+import { BoardPage } from '@screens/shared/BoardPage';
 import { allLive, mapLive } from '@utils/live';
 import { RegisterExportSheet } from './RegisterExportSheet';
 import { ResolutionCard } from './ResolutionCard';
@@ -56,12 +55,11 @@ export function ResolutionsScreen(): ReactElement {
   const groups = shown.data?.map(({ status }) => GROUPS[status]) ?? [];
 
   return (
-    <Page
+    <BoardPage
       title={t('decisions.list.title')}
-      subtitle={useBoard().data?.name}
       actions={[
         isAdmin && {
-          icon: Share,
+          icon: Share2,
           label: t('decisions.export.action'),
           disabled: exportTask.busy,
           onPress: () => setExporting(true),
@@ -125,6 +123,6 @@ export function ResolutionsScreen(): ReactElement {
           onClose={() => setExporting(false)}
         />
       )}
-    </Page>
+    </BoardPage>
   );
 }

@@ -20,6 +20,7 @@ import {
 import type { Meeting } from '@domain/meetings/records';
 import { useNameOf } from '@hooks/useDirectory';
 import { useTurnout } from '@hooks/useRollCall';
+import { dotted } from '@utils/dotted';
 import { mapLive } from '@utils/live';
 import { byName } from './byName';
 import { PersonCard } from './PersonCard';
@@ -76,7 +77,10 @@ export function RollCallList({
     return (
       <PersonCard
         person={person}
-        detail={`${t(`decisions.rollCall.${standing}`)} · ${t(`decisions.rollCall.rsvp.${rsvp}`)}`}
+        detail={dotted(
+          t(`decisions.rollCall.${standing}`),
+          t(`decisions.rollCall.rsvp.${rsvp}`),
+        )}
         tag={
           !onMark && (
             <Tag
@@ -115,7 +119,7 @@ export function RollCallList({
                 quorum={roomQuorum({ ...electorate, presence })}
               />
             </Card>
-            {onMark && (
+            {onMark && people.some(({ id }) => !presence[id]) && (
               <Inline wrap>
                 {fillButton(
                   t('decisions.rollCall.fromRsvps'),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { takeRollCall } from '@domain/decisions/contracts';
 import type { Meeting } from '@domain/meetings/records';
 import { useAction } from '@hooks/useAction';
-import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useCloseWhenSaved } from '@hooks/useCloseWhenSaved';
 import { useLeaveGuard } from '@hooks/useLeaveGuard';
 import { useMeeting } from '@hooks/useMeetings';
 import { useIsRecordLocked } from '@hooks/useRollCall';
@@ -18,7 +18,6 @@ import { RollCallList } from './RollCallList';
 
 function RollCallPage({ meeting }: { meeting: Meeting }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const locked = useIsRecordLocked(meeting.id);
   const editable = useIsAdmin() && !locked;
   // Only changes are sent, so two administrators never undo each other's marks.
@@ -26,7 +25,7 @@ function RollCallPage({ meeting }: { meeting: Meeting }): ReactElement {
     schema: takeRollCall.input,
     defaults: { meetingId: meeting.id, presence: {} },
     save: useAction(takeRollCall),
-    onSaved: navigation.goBack,
+    onSaved: useCloseWhenSaved(),
   });
   useLeaveGuard(form.unsaved);
   const { field } = useController({ control: form.control, name: 'presence' });

@@ -52,9 +52,7 @@ export function AnnouncementCard({
         {isNew && <Tag tone="gold" label={t('discussion.announcements.new')} />}
         <Tag
           label={
-            committeeId
-              ? (committee?.name ?? '…')
-              : t('discussion.announcements.wholeBoard')
+            committeeId ? (committee?.name ?? '…') : t('common.wholeBoard')
           }
         />
       </Inline>

@@ -10,41 +10,48 @@ import { useCloseWhenSaved } from '@hooks/useCloseWhenSaved';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { useMembership } from '@hooks/useSession';
 import { FormPage } from '@screens/shared/FormPage';
+import { committeeOption } from '@screens/shared/options';
 
 export function AnnouncementEditorScreen(): ReactElement {
-  const { t } = useTranslation(undefined, {
-    keyPrefix: 'discussion.announcements',
-  });
+  const { t } = useTranslation();
   const { boardId } = useMembership();
   const committees = useCommittees().data ?? [];
   const form = useSchemaForm({
     schema: postAnnouncement.input,
     defaults: { boardId, committeeId: '', title: '', text: '' },
     save: useAction(postAnnouncement),
-    onSaved: useCloseWhenSaved(t('posted')),
+    onSaved: useCloseWhenSaved(t('discussion.announcements.posted')),
   });
   const audiences = [
-    { value: '', label: t('wholeBoard') },
-    ...committees.map(({ id, name }) => ({ value: id, label: name })),
+    { value: '', label: t('common.wholeBoard') },
+    ...committees.map(committeeOption),
   ];
   return (
-    <FormPage title={t('add')} form={form} saveLabel={t('post')}>
+    <FormPage
+      title={t('discussion.announcements.add')}
+      form={form}
+      saveLabel={t('discussion.announcements.post')}
+    >
       <Card>
         <ChipsField
           control={form.control}
           name="committeeId"
-          label={t('to')}
-          hint={t('toHint')}
+          label={t('discussion.announcements.to')}
+          hint={t('discussion.announcements.toHint')}
           options={audiences}
         />
       </Card>
       <Card>
-        <TextField control={form.control} name="title" label={t('subject')} />
+        <TextField
+          control={form.control}
+          name="title"
+          label={t('discussion.announcements.subject')}
+        />
         <TextField
           control={form.control}
           name="text"
           kind="paragraph"
-          label={t('message')}
+          label={t('discussion.announcements.message')}
         />
       </Card>
     </FormPage>

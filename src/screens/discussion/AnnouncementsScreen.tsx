@@ -7,9 +7,8 @@ import {
   useAnnouncements,
   useNewAnnouncementIds,
 } from '@hooks/useAnnouncements';
-import { useBoard } from '@hooks/useBoard';
 import { useIsAdmin } from '@hooks/useSession';
-import { Page } from '@screens/shared/Page';
+import { BoardPage } from '@screens/shared/BoardPage';
 import type { ScreenProps } from '@typings/routes';
 import { AnnouncementCard } from './AnnouncementCard';
 
@@ -19,12 +18,11 @@ export function AnnouncementsScreen({
   const { t } = useTranslation(undefined, {
     keyPrefix: 'discussion.announcements',
   });
-  const board = useBoard();
   const isAdmin = useIsAdmin();
   const { list, loadMore } = useAnnouncements();
   const newIds = useNewAnnouncementIds();
   return (
-    <Page title={t('title')} subtitle={board.data?.name}>
+    <BoardPage title={t('title')}>
       <LiveList
         live={list}
         empty={{ icon: Megaphone, title: t('empty'), hint: t('emptyHint') }}
@@ -42,6 +40,6 @@ export function AnnouncementsScreen({
           onPress={() => navigation.navigate('AnnouncementEditor')}
         />
       )}
-    </Page>
+    </BoardPage>
   );
 }

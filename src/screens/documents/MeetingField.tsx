@@ -5,6 +5,7 @@ import type { FieldProps } from '@components/inputs/FieldFrame';
 import { PickerField } from '@components/inputs/PickerField';
 import { formatInstant } from '@domain/time';
 import { useLinkableMeetings } from '@hooks/usePapers';
+import { dotted } from '@utils/dotted';
 
 export type MeetingFieldProps<Values extends FieldValues> = Pick<
   FieldProps<Values>,
@@ -30,7 +31,10 @@ export function MeetingField<Values extends FieldValues>(
         ...meetings.map(({ id, title, startAt, status }) => ({
           value: id,
           label: title,
-          detail: `${formatInstant(startAt, 'weekdayDate')} · ${t(`meetings.status.${status}`)}`,
+          detail: dotted(
+            formatInstant(startAt, 'weekdayDate'),
+            t(`meetings.status.${status}`),
+          ),
         })),
       ]}
     />

@@ -39,7 +39,7 @@ export function PaperRow({ paper, onChoose }: PaperRowProps): ReactElement {
 
   const isRestricted = paper.accessCommitteeIds.length > 0;
   const facts = [
-    t('documents.version', { version: paper.currentVersion }),
+    t('common.version', { version: paper.currentVersion }),
     formatFileSize(paper.sizeBytes),
     ...(isRestricted ? [t('documents.restricted')] : []),
   ];

@@ -63,7 +63,7 @@ export function NextMeetingSection({
                 icon: Video,
                 text:
                   !meeting.location && meeting.videoUrl
-                    ? t('home.next.online')
+                    ? t('meetings.byVideo')
                     : null,
               },
             ]}

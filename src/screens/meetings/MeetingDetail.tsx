@@ -29,13 +29,18 @@ export function MeetingDetail({ meetingId }: MeetingDetailProps): ReactElement {
             {isAdmin && <MeetingControls meeting={meeting} />}
             <RsvpCard meeting={meeting} />
             <BoardBookCard meeting={meeting} />
+            {meeting.status === 'completed' && (
+              <MinutesSection meeting={meeting} />
+            )}
             <AgendaSection meeting={meeting} />
             <MeetingPapersSection meeting={meeting} />
             <MeetingDecisionsSection meeting={meeting} />
             <AttendeesSection meeting={meeting} />
             <TravelSection meeting={meeting} />
             <MeetingActionsSection meeting={meeting} />
-            <MinutesSection meeting={meeting} />
+            {meeting.status !== 'completed' && (
+              <MinutesSection meeting={meeting} />
+            )}
           </>
         )}
       </Loaded>

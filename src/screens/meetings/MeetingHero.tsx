@@ -43,9 +43,7 @@ export function MeetingHero({ meeting }: MeetingHeroProps): ReactElement {
     <Hero
       status={t(`meetings.status.${meetingStatusAt(meeting, useNow())}`)}
       title={meeting.title}
-      subtitle={
-        meeting.committeeId ? committee?.name : t('meetings.wholeBoard')
-      }
+      subtitle={meeting.committeeId ? committee?.name : t('common.wholeBoard')}
       facts={[
         { icon: CalendarDays, text: day },
         { icon: Clock, text: hours },

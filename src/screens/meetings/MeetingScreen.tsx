@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBoard } from '@hooks/useBoard';
-import { Page } from '@screens/shared/Page';
+import { BoardPage } from '@screens/shared/BoardPage';
 import type { ScreenProps } from '@typings/routes';
 import { MeetingDetail } from './MeetingDetail';
 
 export function MeetingScreen({ route }: ScreenProps<'Meeting'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <Page title={t('meetings.meeting')} subtitle={useBoard().data?.name}>
+    <BoardPage title={t('meetings.meeting')}>
       <MeetingDetail meetingId={route.params.meetingId} />
-    </Page>
+    </BoardPage>
   );
 }

@@ -45,7 +45,7 @@ export function FiledPapersSection({
                 ? { icon: FileCheck, tone: 'green' }
                 : { icon: FileLock })}
               title={paper.title}
-              detail={t('minutes.pages', { count: paper.pageCount })}
+              detail={t('common.pages', { count: paper.pageCount })}
               onPress={() => navigate('Viewer', { documentId: paper.id })}
               control={
                 me.role === 'admin' && (

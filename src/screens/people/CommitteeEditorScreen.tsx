@@ -6,8 +6,8 @@ import { TextField } from '@components/inputs/TextField';
 import { saveCommittee } from '@domain/people/contracts';
 import type { Committee } from '@domain/people/records';
 import { useAction } from '@hooks/useAction';
-import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useCommittee } from '@hooks/useBoard';
+import { useCloseWhenSaved } from '@hooks/useCloseWhenSaved';
 import { useColleagues, type Colleague } from '@hooks/useDirectory';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { useMembership } from '@hooks/useSession';
@@ -30,7 +30,6 @@ function CommitteeForm({
   colleagues,
 }: CommitteeFormProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { boardId } = useMembership();
   const form = useSchemaForm({
     schema: saveCommittee.input,
@@ -44,7 +43,7 @@ function CommitteeForm({
       quorum: String(committee?.quorum ?? ''),
     },
     save: useAction(saveCommittee),
-    onSaved: () => navigation.goBack(),
+    onSaved: useCloseWhenSaved(),
   });
   const { control, setValue } = form;
   const [userIds, chairUserId] = form.watch(['userIds', 'chairUserId']);

@@ -8,7 +8,7 @@ import { Tag } from '@components/common/Tag';
 import { useCommittees } from '@hooks/useBoard';
 import { useNamesOf } from '@hooks/useCard';
 import { useMembership } from '@hooks/useSession';
-import { Page } from '@screens/shared/Page';
+import { BoardPage } from '@screens/shared/BoardPage';
 import type { ScreenProps } from '@typings/routes';
 
 export function CommitteesScreen({
@@ -21,7 +21,7 @@ export function CommitteesScreen({
     committees.data?.flatMap(({ chairUserId }) => chairUserId ?? []) ?? [],
   );
   return (
-    <Page title={t('people.committees.title')}>
+    <BoardPage title={t('people.committees.title')}>
       <LiveList
         live={committees}
         empty={{
@@ -60,6 +60,6 @@ export function CommitteesScreen({
           }
         />
       )}
-    </Page>
+    </BoardPage>
   );
 }

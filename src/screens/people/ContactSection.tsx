@@ -30,8 +30,8 @@ export function ContactSection({
             compact
             icon={Mail}
             tone="gold"
-            title={email}
-            detail={t('people.person.mail')}
+            title={t('people.person.mail')}
+            detail={email}
             onPress={() => open(mailLink(email))}
           />
         ) : (
@@ -47,8 +47,8 @@ export function ContactSection({
             compact
             icon={Phone}
             tone="gold"
-            title={phone}
-            detail={t('people.person.call')}
+            title={t('people.person.call')}
+            detail={phone}
             onPress={() => open(callLink(phone))}
           />
         ) : null}

@@ -1,4 +1,4 @@
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddButton } from '@components/buttons/AddButton';
@@ -8,7 +8,7 @@ import { Segments } from '@components/inputs/Segments';
 import { useColleagues } from '@hooks/useDirectory';
 import { useInvitations } from '@hooks/useMembers';
 import { useIsAdmin } from '@hooks/useSession';
-import { Page } from '@screens/shared/Page';
+import { BoardPage } from '@screens/shared/BoardPage';
 import type { ScreenProps } from '@typings/routes';
 import { InvitationList } from './InvitationList';
 import { PeopleList } from './PeopleList';
@@ -23,7 +23,7 @@ export function MembersScreen({
   const shown = route.params?.show ?? 'onBoard';
   const lists = { onBoard: useColleagues(), invited: useInvitations() };
   return (
-    <Page title={t('people.members.title')}>
+    <BoardPage title={t('people.members.title')}>
       <Band>
         <SearchBox
           label={t('people.directory.search')}
@@ -48,11 +48,11 @@ export function MembersScreen({
       )}
       {isAdmin && (
         <AddButton
-          icon={UserPlus}
+          icon={UserRoundPlus}
           label={t('people.invite.title')}
           onPress={() => navigation.navigate('Invite')}
         />
       )}
-    </Page>
+    </BoardPage>
   );
 }

@@ -11,7 +11,7 @@ import { Section } from '@components/common/Section';
 import { useCommittees } from '@hooks/useBoard';
 import { useColleague } from '@hooks/useDirectory';
 import { PersonAvatar } from '@screens/account/PersonAvatar';
-import { Page } from '@screens/shared/Page';
+import { BoardPage } from '@screens/shared/BoardPage';
 import type { ScreenProps } from '@typings/routes';
 import { mapLive } from '@utils/live';
 import { ContactSection } from './ContactSection';
@@ -29,10 +29,7 @@ export function PersonScreen({
   );
 
   return (
-    <Page
-      title={t('people.directory.title')}
-      subtitle={colleague.data?.fullName}
-    >
+    <BoardPage title={t('people.directory.title')}>
       <Scroller>
         <Loaded live={colleague}>
           {person => (
@@ -97,6 +94,6 @@ export function PersonScreen({
           )}
         </Loaded>
       </Scroller>
-    </Page>
+    </BoardPage>
   );
 }

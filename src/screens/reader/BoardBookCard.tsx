@@ -7,6 +7,7 @@ import { RowGroup } from '@components/common/RowGroup';
 import type { Meeting } from '@domain/meetings/records';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useBoardBook } from '@hooks/useBoardBook';
+import { dotted } from '@utils/dotted';
 import { DownloadRow } from './book/DownloadRow';
 
 export type BoardBookCardProps = { meeting: Meeting };
@@ -23,11 +24,11 @@ export function BoardBookCard({ meeting }: BoardBookCardProps): ReactNode {
         icon={BookOpenText}
         tone="gold"
         title={t('reader.book.title')}
-        detail={[
-          t('reader.papers', { count: book.papers.length }),
-          t('reader.pages', { count: book.pageCount }),
+        detail={dotted(
+          t('common.papers', { count: book.papers.length }),
+          t('common.pages', { count: book.pageCount }),
           t('reader.percentRead', { percent: book.percent }),
-        ].join(' · ')}
+        )}
         onPress={() => navigate('BoardBook', { meetingId: meeting.id })}
       >
         <Meter

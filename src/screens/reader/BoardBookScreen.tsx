@@ -1,5 +1,5 @@
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
-import ChartBar from 'lucide-react-native/icons/chart-bar';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/buttons/Button';
@@ -83,7 +83,7 @@ function BookPage({
             {isAdmin && (
               <Row
                 compact
-                icon={ChartBar}
+                icon={ChartColumn}
                 title={t('reader.preparation.title')}
                 onPress={() => navigate('Preparation', { meetingId })}
               />

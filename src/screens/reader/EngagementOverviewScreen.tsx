@@ -1,4 +1,4 @@
-import ChartBar from 'lucide-react-native/icons/chart-bar';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,8 @@ import { Section } from '@components/common/Section';
 import { formatInstant } from '@domain/time';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useEngagementSubjects } from '@hooks/useViewEvents';
-import { Page } from '@screens/shared/Page';
+import { BoardPage } from '@screens/shared/BoardPage';
+import { dotted } from '@utils/dotted';
 
 /** The way to the engagement of the coming meetings, and of each paper. */
 export function EngagementOverviewScreen(): ReactElement {
@@ -23,13 +24,16 @@ export function EngagementOverviewScreen(): ReactElement {
         <Loaded
           compact
           live={meetings}
-          empty={{ icon: ChartBar, title: t('reader.engagement.noMeetings') }}
+          empty={{
+            icon: ChartColumn,
+            title: t('reader.engagement.noMeetings'),
+          }}
         >
           {coming =>
             coming.map(({ id, title, startAt }) => (
               <RowCard
                 key={id}
-                icon={ChartBar}
+                icon={ChartColumn}
                 tone="gold"
                 title={title}
                 detail={formatInstant(startAt, 'weekdayDate')}
@@ -44,7 +48,7 @@ export function EngagementOverviewScreen(): ReactElement {
   );
 
   return (
-    <Page title={t('reader.engagement.title')}>
+    <BoardPage title={t('reader.engagement.title')}>
       <LiveList
         live={papers.list}
         onEndReached={papers.loadMore}
@@ -59,11 +63,14 @@ export function EngagementOverviewScreen(): ReactElement {
             compact
             icon={FileText}
             title={paper.title}
-            detail={`${t('reader.version', { version: paper.currentVersion })} · ${formatInstant(paper.publishedAt, 'date')}`}
+            detail={dotted(
+              t('common.version', { version: paper.currentVersion }),
+              formatInstant(paper.publishedAt, 'date'),
+            )}
             onPress={() => navigate('Engagement', { documentId: paper.id })}
           />
         )}
       />
-    </Page>
+    </BoardPage>
   );
 }

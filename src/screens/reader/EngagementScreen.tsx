@@ -17,6 +17,7 @@ import { PersonAvatar } from '@screens/account/PersonAvatar';
 import { Page } from '@screens/shared/Page';
 import { PageWhenLoaded } from '@screens/shared/PageWhenLoaded';
 import type { ScreenProps } from '@typings/routes';
+import { dotted } from '@utils/dotted';
 import { allLive, mapLive } from '@utils/live';
 import { engagementRow } from './engagement/engagementRow';
 
@@ -60,7 +61,10 @@ function Readers({ paper, versions }: ReadersProps): ReactElement {
     <>
       <Hero
         title={paper.title}
-        subtitle={`${t('reader.version', { version: version.version })} · ${t('reader.pages', { count: pageCount })}`}
+        subtitle={dotted(
+          t('common.version', { version: version.version }),
+          t('common.pages', { count: pageCount }),
+        )}
         figures={isAdmin ? figures : undefined}
       />
       {versions.length > 1 && (
@@ -68,7 +72,7 @@ function Readers({ paper, versions }: ReadersProps): ReactElement {
           label={t('reader.engagement.version')}
           options={versions.map(one => ({
             value: one.id,
-            label: t('reader.version', { version: one.version }),
+            label: t('common.version', { version: one.version }),
           }))}
           chosen={[version.id]}
           onPress={setVersionId}

@@ -28,6 +28,7 @@ import { PersonAvatar } from '@screens/account/PersonAvatar';
 import { Page } from '@screens/shared/Page';
 import { PageWhenLoaded } from '@screens/shared/PageWhenLoaded';
 import type { ScreenProps } from '@typings/routes';
+import { dotted } from '@utils/dotted';
 import { allLive, mapLive } from '@utils/live';
 import { engagementRow } from './engagement/engagementRow';
 import { BlocksKey, PaperBlocks } from './engagement/PaperBlocks';
@@ -66,13 +67,11 @@ function PersonLine({
     >
       <PaperBlocks papers={papers} />
       <Text variant="caption" color="secondary">
-        {[
+        {dotted(
           t('reader.percentRead', { percent }),
           earlier > 0 && t('reader.preparation.earlier', { count: earlier }),
           unopened > 0 && t('reader.preparation.unopened', { count: unopened }),
-        ]
-          .filter(Boolean)
-          .join(' · ')}
+        )}
       </Text>
     </RowCard>
   );

@@ -1,6 +1,6 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import ChartBar from 'lucide-react-native/icons/chart-bar';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Copy from 'lucide-react-native/icons/copy';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -20,6 +20,7 @@ import { surveyStatusAt } from '@domain/surveys/standing';
 import { useAction, useTask } from '@hooks/useAction';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useNow } from '@hooks/useNow';
+import { useReminder } from '@screens/shared/useReminder';
 import { ExtendSheet } from './ExtendSheet';
 
 export type ManageSurveyProps = { survey: Survey };
@@ -36,6 +37,10 @@ export function ManageSurvey({ survey }: ManageSurveyProps): ReactElement {
   const [extending, setExtending] = useState(false);
   const status = surveyStatusAt(survey, useNow());
   const named = { surveyId: survey.id };
+  const reminder = useReminder(
+    () => remind(named),
+    t('surveys.manage.remindMessage'),
+  );
 
   const closeNow = (): Promise<boolean> =>
     run(() => close(named), {
@@ -70,7 +75,7 @@ export function ManageSurvey({ survey }: ManageSurveyProps): ReactElement {
         {status !== 'draft' && (
           <Row
             compact
-            icon={ChartBar}
+            icon={ChartColumn}
             tone="gold"
             title={t('surveys.manage.results')}
             onPress={() => navigation.navigate('SurveyResults', named)}
@@ -80,10 +85,8 @@ export function ManageSurvey({ survey }: ManageSurveyProps): ReactElement {
           <Row
             compact
             icon={BellRing}
-            title={t('surveys.manage.remind')}
-            onPress={() =>
-              run(() => remind(named), { done: t('surveys.manage.reminded') })
-            }
+            title={t('common.reminder.action')}
+            onPress={reminder.onPress}
           />
         )}
         {status === 'open' && (

@@ -11,7 +11,7 @@ import type { Survey } from '@domain/surveys/records';
 import { TEMPLATES } from '@domain/surveys/startingPoints';
 import { useIsAdmin } from '@hooks/useSession';
 import { useMyCompletion, useSurveys } from '@hooks/useSurveys';
-import { Page } from '@screens/shared/Page';
+import { BoardPage } from '@screens/shared/BoardPage';
 import type { ScreenProps } from '@typings/routes';
 import { SurveyRow } from './SurveyRow';
 
@@ -37,7 +37,7 @@ export function SurveysScreen({
     : ['open', 'closed'];
 
   return (
-    <Page title={t('surveys.title')}>
+    <BoardPage title={t('surveys.title')}>
       <Band>
         <Segments
           label={t('surveys.filters.label')}
@@ -83,6 +83,6 @@ export function SurveysScreen({
           ]}
         />
       )}
-    </Page>
+    </BoardPage>
   );
 }

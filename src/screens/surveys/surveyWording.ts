@@ -2,6 +2,7 @@ import type { Survey } from '@domain/surveys/records';
 import { surveyStatusAt } from '@domain/surveys/standing';
 import { t } from '@domain/text';
 import { formatInstant, type Instant } from '@domain/time';
+import { dotted } from '@utils/dotted';
 
 export const stateOf = (
   survey: Survey,
@@ -10,7 +11,10 @@ export const stateOf = (
   survey.scheduled ? 'scheduled' : surveyStatusAt(survey, now);
 
 export const summaryOf = (survey: Survey): string =>
-  `${t(survey.anonymous ? 'surveys.anonymous' : 'surveys.named')} · ${t('surveys.questionCount', { count: survey.questions.length })}`;
+  dotted(
+    t(survey.anonymous ? 'surveys.anonymous' : 'surveys.named'),
+    t('surveys.questionCount', { count: survey.questions.length }),
+  );
 
 export function timingOf(survey: Survey, now: Instant): string {
   const state = stateOf(survey, now);

@@ -72,8 +72,9 @@ export function RosterCard({
           awaited && t('travel.roster.noPlan'),
           plan?.notNeeded && t('travel.notNeeded'),
         ]}
-        tag={<GapTags gaps={gaps} />}
-      />
+      >
+        <GapTags gaps={gaps} />
+      </Row>
       {plan && !plan.notNeeded && <PlanTray plan={plan} zone={zone} />}
     </Card>
   );

@@ -6,8 +6,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Hero } from '@components/common/Hero';
 import { LiveList } from '@components/common/LiveList';
+import { formatMeetingTime } from '@domain/meetings/meetingTime';
 import type { Meeting } from '@domain/meetings/records';
-import { dayIn, formatInstant } from '@domain/time';
+import { dayIn } from '@domain/time';
 import { rosterCsv, type RosterEntry } from '@domain/travel/roster';
 import { useTask } from '@hooks/useAction';
 import { useMeeting } from '@hooks/useMeetings';
@@ -33,11 +34,7 @@ function RosterHero({
       facts={[
         {
           icon: CalendarClock,
-          text: formatInstant(
-            meeting.startAt,
-            'dateTimeWithZone',
-            meeting.timeZone,
-          ),
+          text: formatMeetingTime(meeting, meeting.timeZone, meeting.timeZone),
         },
         { icon: MapPin, text: meeting.location },
       ]}

@@ -10,8 +10,9 @@ import { DateTimeField } from '@components/inputs/DateTimeField';
 import type { FieldProps } from '@components/inputs/FieldFrame';
 import { TextField } from '@components/inputs/TextField';
 import { useFeedback } from '@components/modals/FeedbackProvider';
+import { formatMeetingTime } from '@domain/meetings/meetingTime';
 import type { Meeting } from '@domain/meetings/records';
-import { formatInstant, placeOf } from '@domain/time';
+import { placeOf } from '@domain/time';
 import {
   NO_TRAVEL_NEEDED,
   travelForm,
@@ -83,10 +84,7 @@ function TravelEditor({
       <Banner
         icon={CalendarClock}
         title={meeting.location ?? undefined}
-        text={t('travel.schedule', {
-          start: formatInstant(meeting.startAt, 'dateTimeWithZone', zone),
-          end: formatInstant(meeting.endAt, 'dateTimeWithZone', zone),
-        })}
+        text={formatMeetingTime(meeting, zone, zone)}
       />
       <Section title={t('travel.journey')}>
         <Card>

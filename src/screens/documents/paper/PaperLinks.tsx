@@ -57,6 +57,7 @@ export function PaperLinks({ paper }: PaperLinksProps): ReactElement {
       </Inline>
       {meeting && (
         <RowCard
+          compact
           icon={CalendarDays}
           title={meeting.title}
           detail={formatInstant(meeting.startAt, 'weekdayDate')}
@@ -65,6 +66,7 @@ export function PaperLinks({ paper }: PaperLinksProps): ReactElement {
       )}
       <ThreadRow subjectType="document" subjectId={documentId} />
       <RowCard
+        compact
         icon={ChartColumn}
         title={t(`documents.paper.${reading}`)}
         detail={t(`documents.paper.${reading}Hint`)}

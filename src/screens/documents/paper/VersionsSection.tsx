@@ -13,6 +13,7 @@ import { useAction, useTask } from '@hooks/useAction';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useVersions } from '@hooks/usePapers';
 import { useIsAdmin } from '@hooks/useSession';
+import { dotted } from '@utils/dotted';
 import { formatFileSize } from '@utils/fileSize';
 
 export type VersionsSectionProps = { paper: Paper };
@@ -30,10 +31,13 @@ export function VersionsSection({ paper }: VersionsSectionProps): ReactElement {
               <Row
                 key={version.id}
                 compact
-                title={t('documents.version', { version: version.version })}
+                title={t('common.version', { version: version.version })}
                 detail={[
                   formatInstant(version.uploadedAt, 'dateTime'),
-                  `${t('documents.pages', { count: version.pageCount })} · ${formatFileSize(version.sizeBytes)}`,
+                  dotted(
+                    t('common.pages', { count: version.pageCount }),
+                    formatFileSize(version.sizeBytes),
+                  ),
                   !version.hasText && t('documents.paper.scan'),
                 ]}
                 tag={

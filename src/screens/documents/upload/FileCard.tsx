@@ -7,6 +7,7 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@components/buttons/IconButton';
 import { Card } from '@components/common/Card';
+import { ErrorText } from '@components/common/ErrorText';
 import { IconTile } from '@components/common/IconTile';
 import { Inline, Stack } from '@components/common/Layout';
 import { Meter } from '@components/common/Meter';
@@ -75,11 +76,7 @@ export function FileCard({
       {state.phase === 'sending' && (
         <Meter tone="green" fraction={state.fraction} label={file.name} />
       )}
-      {state.phase === 'failed' && (
-        <Text variant="detailStrong" color="redText" role="alert">
-          {state.message}
-        </Text>
-      )}
+      <ErrorText message={state.phase === 'failed' && state.message} />
       {isEditable && (
         <TextField
           control={control}

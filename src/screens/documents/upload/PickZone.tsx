@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tappable } from '@components/buttons/Tappable';
+import { ErrorText } from '@components/common/ErrorText';
 import { Icon } from '@components/common/Icon';
 import { Inline, Stack } from '@components/common/Layout';
 import { StateMessage } from '@components/common/StateMessage';
@@ -52,11 +53,7 @@ export function PickZone({
           />
         )}
       </Tappable>
-      {error ? (
-        <Text variant="detail" color="redText" role="alert">
-          {error}
-        </Text>
-      ) : null}
+      <ErrorText message={error} />
     </Stack>
   );
 }

@@ -12,7 +12,7 @@ import {
 } from '@domain/meetings/contracts';
 import type { AgendaItem, Meeting } from '@domain/meetings/records';
 import { useAction } from '@hooks/useAction';
-import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useCloseWhenSaved } from '@hooks/useCloseWhenSaved';
 import { useColleagues } from '@hooks/useDirectory';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { personOption } from '@screens/people/personOption';
@@ -33,7 +33,6 @@ function ItemForm({
   item?: AgendaItem;
 }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const add = useAction(addAgendaItem);
   const edit = useAction(editAgendaItem);
   const { data: people = [] } = useColleagues();
@@ -50,7 +49,7 @@ function ItemForm({
       const input = { ...values, meetingId: meeting.id };
       await (item ? edit({ ...input, agendaItemId: item.id }) : add(input));
     },
-    onSaved: () => navigation.goBack(),
+    onSaved: useCloseWhenSaved(),
   });
   const { control } = form;
   const [presenterUserId = null, documentIds = []] = useWatch({

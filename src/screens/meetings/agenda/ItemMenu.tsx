@@ -70,12 +70,12 @@ export function ItemMenu({
           onPress: () => mark(id, status),
         })),
         position > 1 && {
-          label: t('meetings.item.moveUp'),
+          label: t('common.moveUp'),
           icon: ArrowUp,
           onPress: () => move(id, position - 1),
         },
         position < items.length && {
-          label: t('meetings.item.moveDown'),
+          label: t('common.moveDown'),
           icon: ArrowDown,
           onPress: () => move(id, position + 1),
         },

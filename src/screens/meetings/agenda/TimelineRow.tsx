@@ -13,6 +13,7 @@ import { formatSlot } from '@domain/meetings/timetable';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { usePapersById } from '@hooks/usePapers';
 import { space } from '@theme/spacing';
+import { dotted } from '@utils/dotted';
 import { ITEM_TONES } from '../tones';
 import { TimelineDisc } from './TimelineDisc';
 import { usePresenterName, usePresenterWarning } from './usePresenter';
@@ -35,10 +36,8 @@ export function TimelineRow({
   const navigation = useAppNavigation();
   const presenter = usePresenterName(item);
   const warning = usePresenterWarning(meeting, item);
-  const count = usePapersById(item.documentIds).data?.length;
-  const byline = [presenter, count && t('meetings.agenda.papers', { count })]
-    .filter(Boolean)
-    .join(' · ');
+  const count = usePapersById(item.documentIds).data?.length ?? 0;
+  const byline = dotted(presenter, count > 0 && t('common.papers', { count }));
 
   return (
     <Inline align="stretch" testID="agenda-item">

@@ -37,7 +37,7 @@ export function MeetingForm(props: MeetingFormProps): ReactElement {
           <Button
             grow
             variant="outlined"
-            label={t('meetings.editor.saveDraft')}
+            label={t('common.saveDraft')}
             disabled={form.saving}
             onPress={() => save({ asDraft: true, askAgain: false })}
           />

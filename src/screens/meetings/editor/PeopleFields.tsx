@@ -11,6 +11,7 @@ import { sitsOn } from '@domain/meetings/invitees';
 import { useCommittees } from '@hooks/useBoard';
 import { useColleagues } from '@hooks/useDirectory';
 import { personOption } from '@screens/people/personOption';
+import { committeeOption } from '@screens/shared/options';
 import { allLive } from '@utils/live';
 
 export type PeopleFieldsProps = { form: UseFormReturn<MeetingValues> };
@@ -53,11 +54,8 @@ export function PeopleFields({
                   : 'meetings.editor.boardHint',
               )}
               options={[
-                { value: null, label: t('meetings.wholeBoard') },
-                ...committees.map(({ id, name }) => ({
-                  value: id,
-                  label: name,
-                })),
+                { value: null, label: t('common.wholeBoard') },
+                ...committees.map(committeeOption),
               ]}
             />
             <SwitchRow

@@ -36,7 +36,7 @@ export function useMeetingForm({
 } {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { confirm, toast } = useFeedback();
+  const { toast } = useFeedback();
   const { call, clock } = useServices();
   const { boardId } = useMembership();
   const chosen = useRef<SaveOptions>({ asDraft: true, askAgain: false });
@@ -65,6 +65,16 @@ export function useMeetingForm({
     schema: meetingDetails,
     shared: editing !== undefined,
     defaults: initial,
+    // A slip in the date would start the meeting, which cannot be undone.
+    ask: details =>
+      !chosen.current.asDraft &&
+      scheduleOf(details).startAt <= clock.now() &&
+      !(editing && meetingStatusAt(editing, clock.now()) === 'in_progress') && {
+        title: t('meetings.startsInPast.title'),
+        message: t('meetings.startsInPast.message'),
+        confirmLabel: t('meetings.startsInPast.confirm'),
+        cancelLabel: t('common.discard.cancel'),
+      },
     save: store,
     onSaved({ meetingId, publish }) {
       toast(t(publish ? 'meetings.steps.publish.done' : 'common.saved'));
@@ -73,26 +83,9 @@ export function useMeetingForm({
     },
   });
 
-  /** A slip in the date would start the meeting, which cannot be undone. */
-  function wouldStartIt(): boolean {
-    const { data } = meetingDetails.safeParse(form.getValues());
-    const now = clock.now();
-    if (!data || (editing && meetingStatusAt(editing, now) === 'in_progress'))
-      return false;
-    return scheduleOf(data).startAt <= now;
-  }
-
-  async function save(options: SaveOptions): Promise<void> {
-    const question = {
-      title: t('meetings.startsInPast.title'),
-      message: t('meetings.startsInPast.message'),
-      confirmLabel: t('meetings.startsInPast.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-    };
-    if (!options.asDraft && wouldStartIt() && !(await confirm(question)))
-      return;
+  function save(options: SaveOptions): Promise<void> {
     chosen.current = options;
-    await form.submit();
+    return form.submit();
   }
 
   return { form, save };

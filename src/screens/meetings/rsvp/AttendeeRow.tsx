@@ -36,7 +36,7 @@ export function AttendeeRow({
     <>
       <RowCard
         compact
-        leading={<PersonAvatar userId={userId} card={card} size={40} />}
+        leading={<PersonAvatar userId={userId} card={card} size={38} />}
         title={name}
         detail={[
           card?.title,

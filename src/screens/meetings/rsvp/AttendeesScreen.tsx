@@ -9,7 +9,7 @@ import { Text } from '@components/common/Text';
 import { remindAttendees } from '@domain/meetings/contracts';
 import { RSVPS, type Meeting, type Rsvp } from '@domain/meetings/records';
 import { isRsvpOpen, takesAnswers } from '@domain/meetings/rsvp';
-import { useAction, useTask } from '@hooks/useAction';
+import { useAction } from '@hooks/useAction';
 import { useColleagues, useNameOf } from '@hooks/useDirectory';
 import { useAttendance, useMeeting } from '@hooks/useMeetings';
 import { useNow } from '@hooks/useNow';
@@ -18,6 +18,7 @@ import { Page } from '@screens/shared/Page';
 import { PageWhenLoaded } from '@screens/shared/PageWhenLoaded';
 import type { Live } from '@typings/live';
 import type { ScreenProps } from '@typings/routes';
+import { useReminder } from '@screens/shared/useReminder';
 import { allLive, mapLive } from '@utils/live';
 import { RSVP_TONES } from '../tones';
 import { AttendeeRow, type Attendee } from './AttendeeRow';
@@ -48,25 +49,13 @@ function RemindButton({
   count: number;
 }): ReactElement {
   const { t } = useTranslation();
-  const { run, busy } = useTask();
   const remind = useAction(remindAttendees);
-  const ask = {
-    title: t('meetings.remind.question'),
-    message: t('meetings.remind.message', { count }),
-    confirmLabel: t('meetings.remind.confirm'),
-  };
+  const reminder = useReminder(
+    () => remind({ meetingId }),
+    t('meetings.remind.message', { count }),
+  );
   return (
-    <Button
-      icon={BellRing}
-      busy={busy}
-      label={t('meetings.remind.action')}
-      onPress={() =>
-        run(() => remind({ meetingId }), {
-          ask,
-          done: t('meetings.remind.done'),
-        })
-      }
-    />
+    <Button icon={BellRing} label={t('common.reminder.action')} {...reminder} />
   );
 }
 

@@ -9,6 +9,7 @@ import { RowGroup } from '@components/common/RowGroup';
 import { Tag } from '@components/common/Tag';
 import { percentOf } from '@domain/percent';
 import type { Chapter } from '@domain/reader/book';
+import { dotted } from '@utils/dotted';
 
 const TAG_TONES = {
   recused: 'grey',
@@ -55,7 +56,7 @@ export function Contents({
                 percent: percentOf(pagesRead, pageCount),
               })
             : t(`reader.book.${state}`);
-        const pages = t('reader.pages', { count: pageCount });
+        const pages = t('common.pages', { count: pageCount });
         return (
           <Row
             key={paper.id}
@@ -64,7 +65,10 @@ export function Contents({
             title={paper.title}
             detail={
               item
-                ? `${t('reader.book.item', { position: item.position })} · ${pages}`
+                ? dotted(
+                    t('reader.book.item', { position: item.position }),
+                    pages,
+                  )
                 : pages
             }
             tag={

@@ -5,9 +5,9 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@components/buttons/IconButton';
+import { ErrorText } from '@components/common/ErrorText';
 import { Meter } from '@components/common/Meter';
 import { Row } from '@components/common/Row';
-import { Text } from '@components/common/Text';
 import type { Paper } from '@domain/documents/records';
 import { useBookDownload } from '@hooks/useBookDownload';
 import { formatFileSize } from '@utils/fileSize';
@@ -83,11 +83,7 @@ export function DownloadRow({
       }
       onPress={start}
     >
-      {failure ? (
-        <Text variant="detail" color="redText" role="alert">
-          {downloadFailure(failure)}
-        </Text>
-      ) : null}
+      <ErrorText message={failure ? downloadFailure(failure) : null} />
     </Row>
   );
 }

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/buttons/Button';
 import { remindToReadContract } from '@domain/reader/contracts';
-import { useAction, useTask } from '@hooks/useAction';
+import { useAction } from '@hooks/useAction';
 import type { Colleague } from '@hooks/useDirectory';
+import { useReminder } from '@screens/shared/useReminder';
 
 export type RemindButtonProps = { meetingId: string; people: Colleague[] };
 
@@ -14,26 +15,16 @@ export function RemindButton({
 }: RemindButtonProps): ReactElement {
   const { t } = useTranslation();
   const remind = useAction(remindToReadContract);
-  const { run, busy } = useTask();
   const names = people.map(({ fullName }) => fullName).join(', ');
-  const send = (): Promise<boolean> =>
-    run(
-      () => remind({ meetingId, userIds: people.map(({ userId }) => userId) }),
-      {
-        ask: {
-          title: t('reader.preparation.remindQuestion'),
-          message: t('reader.preparation.remindMessage', { names }),
-          confirmLabel: t('reader.preparation.remindConfirm'),
-        },
-        done: t('reader.preparation.reminded'),
-      },
-    );
+  const reminder = useReminder(
+    () => remind({ meetingId, userIds: people.map(({ userId }) => userId) }),
+    t('reader.preparation.remindMessage', { names }),
+  );
   return (
     <Button
       icon={BellRing}
       label={t('reader.preparation.remind', { count: people.length, names })}
-      busy={busy}
-      onPress={send}
+      {...reminder}
     />
   );
 }

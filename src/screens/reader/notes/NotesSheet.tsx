@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@components/buttons/Button';
 import { Loaded } from '@components/common/Loaded';
 import { StateMessage } from '@components/common/StateMessage';
+import { useShowMore } from '@components/common/useShowMore';
 import { Segments } from '@components/inputs/Segments';
 import { Sheet } from '@components/modals/Sheet';
 import { newAnnotation } from '@domain/reader/annotations';
@@ -16,7 +17,6 @@ import type { Leaf } from '@hooks/useReadingPlace';
 import { useUserId } from '@hooks/useSession';
 import { NoteRow } from './NoteRow';
 
-const SHOWN_AT_ONCE = 40;
 /** Notes that are added without a tap line up down the page's right margin. */
 const MARGIN = { x: 0.95, step: 0.05, places: 19 };
 
@@ -44,8 +44,8 @@ export function NotesSheet({
     others: notes.all.filter(note => note.userId !== userId),
   };
   const [filter, setFilter] = useState<keyof typeof groups>('all');
-  const [shown, setShown] = useState(SHOWN_AT_ONCE);
   const listed = groups[filter];
+  const [shown, showMore] = useShowMore(listed);
 
   function addNote(): void {
     const place = 1 + ((notes.byPage.get(page)?.length ?? 0) % MARGIN.places);
@@ -80,7 +80,7 @@ export function NotesSheet({
           count: groups[value].length,
         }))}
       />
-      {firstInReadingOrder(listed, shown).map(note => (
+      {firstInReadingOrder(listed, shown.length).map(note => (
         <NoteRow
           key={note.id}
           annotation={note}
@@ -90,14 +90,7 @@ export function NotesSheet({
           onEdit={() => onEdit(note)}
         />
       ))}
-      {listed.length > shown && (
-        <Button
-          variant="outlined"
-          compact
-          label={t('common.showMore')}
-          onPress={() => setShown(shown + SHOWN_AT_ONCE)}
-        />
-      )}
+      {showMore}
       {listed.length === 0 && (
         <Loaded live={notes.loaded}>
           {() => (

@@ -30,7 +30,7 @@ export function SharedNoteSheet({
   return (
     <Sheet title={titleOf(annotation)} onClose={onClose}>
       <Inline gap="md">
-        <PersonAvatar userId={annotation.userId} size={40} />
+        <PersonAvatar userId={annotation.userId} size={38} />
         <Stack grow gap="none">
           <Text variant="title">{author}</Text>
           <Text variant="detail" color="secondary">

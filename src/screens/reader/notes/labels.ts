@@ -3,6 +3,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { Annotation } from '@domain/reader/records';
 import { t } from '@domain/text';
+import { dotted } from '@utils/dotted';
 
 export const KIND_ICONS = {
   highlight: Highlighter,
@@ -11,4 +12,4 @@ export const KIND_ICONS = {
 };
 
 export const titleOf = ({ kind, page }: Annotation): string =>
-  `${t(`reader.notes.kinds.${kind}`)} · ${t('reader.page', { page })}`;
+  dotted(t(`reader.notes.kinds.${kind}`), t('reader.page', { page }));

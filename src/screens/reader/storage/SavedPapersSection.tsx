@@ -1,5 +1,5 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/buttons/Button';
@@ -12,6 +12,7 @@ import { useTask } from '@hooks/useAction';
 import { useMyBoards } from '@hooks/useBoard';
 import { useSavedPapers, type SavedPapers } from '@hooks/useSavedCopies';
 import { bytesOf } from '@utils/bytesOf';
+import { dotted } from '@utils/dotted';
 import { formatFileSize } from '@utils/fileSize';
 
 export function SavedPapersSection(): ReactElement {
@@ -65,11 +66,14 @@ export function SavedPapersSection(): ReactElement {
                     key={papers.boardId}
                     compact
                     title={name}
-                    detail={`${t('reader.papers', { count: papers.count })} · ${formatFileSize(papers.sizeBytes)}`}
+                    detail={dotted(
+                      t('common.papers', { count: papers.count }),
+                      formatFileSize(papers.sizeBytes),
+                    )}
                     control={
                       saved.length > 1 && (
                         <IconButton
-                          icon={Trash2}
+                          icon={Trash}
                           label={t('reader.storage.clearBoard', { name })}
                           onPress={() => remove([papers])}
                         />
@@ -81,7 +85,7 @@ export function SavedPapersSection(): ReactElement {
             </RowGroup>
             <Button
               variant="outlined"
-              icon={Trash2}
+              icon={Trash}
               label={t('reader.storage.clear')}
               busy={busy}
               onPress={() => remove(saved)}

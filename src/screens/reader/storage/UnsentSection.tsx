@@ -1,7 +1,7 @@
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/buttons/Button';
 import { Banner } from '@components/common/Banner';
@@ -10,6 +10,7 @@ import { RowCard } from '@components/common/RowCard';
 import { Section } from '@components/common/Section';
 import { StateMessage } from '@components/common/StateMessage';
 import { Text } from '@components/common/Text';
+import { useShowMore } from '@components/common/useShowMore';
 import type { Annotation } from '@domain/reader/records';
 import { formatInstant } from '@domain/time';
 import { useTask } from '@hooks/useAction';
@@ -18,8 +19,6 @@ import { useServices } from '@hooks/useServices';
 import type { OutboxEntry } from '@typings/outbox';
 import { KIND_ICONS, titleOf } from '../notes/labels';
 import { UnsentTag } from '../notes/UnsentTag';
-
-const SHOWN_AT_ONCE = 30;
 
 function UnsentCard({ entry }: { entry: OutboxEntry }): ReactElement {
   const { t } = useTranslation();
@@ -80,7 +79,6 @@ export function UnsentSection(): ReactElement {
   const { run } = useTask();
   const entries = useUnsent();
   const damaged = useDamagedCount();
-  const [shown, setShown] = useState(SHOWN_AT_ONCE);
   const edits = entries
     .filter(
       ({ collection }) =>
@@ -90,6 +88,7 @@ export function UnsentSection(): ReactElement {
       (a, b) =>
         Number(b.refused) - Number(a.refused) || b.editedAt - a.editedAt,
     );
+  const [shown, showMore] = useShowMore(edits);
 
   return (
     <Section title={t('reader.unsent.title')}>
@@ -106,20 +105,13 @@ export function UnsentSection(): ReactElement {
           />
         </Banner>
       )}
-      {edits.slice(0, shown).map(entry => (
+      {shown.map(entry => (
         <UnsentCard
           key={`${entry.parentId}/${entry.record.id}`}
           entry={entry}
         />
       ))}
-      {edits.length > shown && (
-        <Button
-          compact
-          variant="outlined"
-          label={t('common.showMore')}
-          onPress={() => setShown(shown + SHOWN_AT_ONCE)}
-        />
-      )}
+      {showMore}
       {entries.length > edits.length && (
         <RowCard
           compact

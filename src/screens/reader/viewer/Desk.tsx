@@ -16,6 +16,7 @@ import { useKeptText } from '@hooks/usePaperFile';
 import { useReadingLog } from '@hooks/useReadingLog';
 import { leafKey, type Leaf, type ReadingPlace } from '@hooks/useReadingPlace';
 import { useWatermark } from '@hooks/useWatermark';
+import { useBackButton } from '@screens/shared/useBackButton';
 import type { StageSize } from '../stage/framing';
 import type { OverlayContent } from '../stage/PageOverlay';
 import { Stage } from '../stage/Stage';
@@ -71,6 +72,7 @@ export function Desk({
     onOpen,
     onTapBlank: () => setTrayHidden(!trayHidden),
   });
+  useBackButton(marking.tool !== null, () => marking.chooseTool(null));
   useReadingLog(paper, version, shownKey === key ? page : null, paused);
   useKeptText(shownKey.startsWith(version.id) ? version : null);
 

@@ -17,7 +17,9 @@ import { useVersionNotes } from '@hooks/useAnnotations';
 import type { ReadingPlace } from '@hooks/useReadingPlace';
 import { FindBar } from '@screens/compare/FindBar';
 import { Page } from '@screens/shared/Page';
+import { useBackButton } from '@screens/shared/useBackButton';
 import { themedStyles } from '@theme/ThemeProvider';
+import { dotted } from '@utils/dotted';
 import { trayHeight } from '../tray/ToolTray';
 import { Desk, type DeskProps } from './Desk';
 import { PaperNotices } from './PaperNotices';
@@ -40,6 +42,8 @@ export function OpenPaper({ place, book, find }: OpenPaperProps): ReactElement {
   const editor = useAnnotationEditor(version, goToPage);
   const [sheet, setSheet] = useState<OpenSheet>(null);
   const [finding, setFinding] = useState(find !== undefined);
+  // Someone who came from a search goes straight back to its results.
+  useBackButton(finding && find === undefined, () => setFinding(false));
   const [hits, setHits] = useState(NO_HITS);
   const [sought, setSought] = useState<DeskProps['sought']>(null);
 
@@ -66,12 +70,10 @@ export function OpenPaper({ place, book, find }: OpenPaperProps): ReactElement {
   return (
     <Page
       title={paper.title}
-      subtitle={[
-        t('reader.version', { version: version.version }),
+      subtitle={dotted(
+        t('common.version', { version: version.version }),
         book && t('reader.book.title'),
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      )}
       titleAction={
         book && {
           label: t('reader.book.contentsOf', { title: paper.title }),

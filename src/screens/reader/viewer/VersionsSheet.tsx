@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '@components/modals/OptionSheet';
 import { formatInstant } from '@domain/time';
 import type { ReadingPlace } from '@hooks/useReadingPlace';
+import { dotted } from '@utils/dotted';
 
 export type VersionsSheetProps = { place: ReadingPlace; onClose(): void };
 
@@ -14,15 +15,13 @@ export function VersionsSheet({
   const options = place.versions.map(
     ({ id, version, withdrawn, uploadedAt, pageCount }) => ({
       value: id,
-      label: t('reader.version', { version }),
-      detail: [
+      label: t('common.version', { version }),
+      detail: dotted(
         withdrawn && t('reader.viewer.withdrawn'),
         id === place.paper.currentVersionId && t('reader.viewer.current'),
         formatInstant(uploadedAt, 'dateTime'),
-        t('reader.pages', { count: pageCount }),
-      ]
-        .filter(Boolean)
-        .join(' · '),
+        t('common.pages', { count: pageCount }),
+      ),
     }),
   );
   return (

@@ -1,4 +1,4 @@
-import ChartBar from 'lucide-react-native/icons/chart-bar';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import GitCompare from 'lucide-react-native/icons/git-compare';
 import Info from 'lucide-react-native/icons/info';
@@ -56,7 +56,7 @@ export function ViewerMenu({
           onPress: () => onOpen('text'),
         },
         {
-          icon: ChartBar,
+          icon: ChartColumn,
           label: t(
             isAdmin ? 'reader.engagement.title' : 'reader.engagement.mine',
           ),

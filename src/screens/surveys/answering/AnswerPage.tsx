@@ -13,6 +13,7 @@ import { answerSurvey } from '@domain/surveys/contracts';
 import type { Answers, Survey } from '@domain/surveys/records';
 import { useAction } from '@hooks/useAction';
 import { useDeviceValue } from '@hooks/useDeviceValue';
+import { useLeaveGuard } from '@hooks/useLeaveGuard';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { Page } from '@screens/shared/Page';
 import { SaveBar } from '@screens/shared/SaveBar';
@@ -32,10 +33,12 @@ export function AnswerPage({
   const form = useSchemaForm({
     schema: answersSchema(survey.questions),
     defaults: { ...blankAnswers(survey.questions), ...draft },
+    ask: () => t('surveys.answer.sendQuestion', { returnObjects: true }),
     save: answers =>
       send({ surveyId: survey.id, answers }).then(() => keepDraft(null)),
   });
 
+  useLeaveGuard(!draftIsSafe);
   const { watch } = form;
   useEffect(
     () =>

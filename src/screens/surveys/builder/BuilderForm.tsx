@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/buttons/Button';
-import { Banner } from '@components/common/Banner';
 import { Card } from '@components/common/Card';
 import { Section } from '@components/common/Section';
 import { ChipsField } from '@components/inputs/ChipsField';
@@ -17,6 +16,7 @@ import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useCommittees } from '@hooks/useBoard';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { FormPage } from '@screens/shared/FormPage';
+import { committeeOption } from '@screens/shared/options';
 import { QuestionsSection } from './QuestionsSection';
 
 export type BuilderFormProps = { start: SurveyForm };
@@ -29,6 +29,8 @@ export function BuilderForm({ start }: BuilderFormProps): ReactElement {
   const form = useSchemaForm({
     schema: saveSurvey.input,
     defaults,
+    ask: ({ publish }) =>
+      publish && t('surveys.builder.publishQuestion', { returnObjects: true }),
     save: send,
     onSaved: saved =>
       defaults.surveyId
@@ -39,10 +41,7 @@ export function BuilderForm({ start }: BuilderFormProps): ReactElement {
   const groups = [
     { value: ASK_DIRECTORS, label: t('surveys.builder.directors') },
     { value: ASK_EVERYONE, label: t('surveys.builder.everyone') },
-    ...(useCommittees().data ?? []).map(({ id, name }) => ({
-      value: id,
-      label: name,
-    })),
+    ...(useCommittees().data ?? []).map(committeeOption),
   ];
 
   function save(publish: boolean): Promise<void> {
@@ -62,7 +61,7 @@ export function BuilderForm({ start }: BuilderFormProps): ReactElement {
         <Button
           grow
           variant="outlined"
-          label={t('surveys.builder.saveDraft')}
+          label={t('common.saveDraft')}
           disabled={form.saving}
           onPress={() => save(false)}
         />
@@ -124,7 +123,6 @@ export function BuilderForm({ start }: BuilderFormProps): ReactElement {
           />
         </Card>
       </Section>
-      <Banner text={t('surveys.builder.fixedOnceOpen')} />
     </FormPage>
   );
 }

@@ -1,7 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Copy from 'lucide-react-native/icons/copy';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -18,9 +18,11 @@ import { Banner } from '@components/common/Banner';
 import { Row } from '@components/common/Row';
 import { RowGroup } from '@components/common/RowGroup';
 import { Section } from '@components/common/Section';
+import { useFeedback } from '@components/modals/FeedbackProvider';
 import { MenuSheet } from '@components/modals/MenuSheet';
 import type { QuestionForm, SurveyForm } from '@domain/surveys/contracts';
 import { blankQuestion, newQuestionId } from '@domain/surveys/startingPoints';
+import { dotted } from '@utils/dotted';
 import { PreviewSheet } from './PreviewSheet';
 import { QuestionSheet } from './QuestionSheet';
 
@@ -30,6 +32,7 @@ export function QuestionsSection({
   control,
 }: QuestionsSectionProps): ReactElement {
   const { t } = useTranslation();
+  const { confirm } = useFeedback();
   const list = useFieldArray({ control, name: 'questions', keyName: 'rowKey' });
   const [questions, anonymous] = useWatch({
     control,
@@ -45,6 +48,16 @@ export function QuestionsSection({
     const index = questions.findIndex(({ id }) => id === question.id);
     if (index < 0) list.append(question);
     else list.update(index, question);
+  }
+
+  async function askToDelete(index: number): Promise<void> {
+    const confirmed = await confirm({
+      title: t('surveys.builder.deleteQuestion'),
+      message: questions[index].prompt,
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (confirmed) list.remove(index);
   }
 
   return (
@@ -63,11 +76,18 @@ export function QuestionsSection({
             key={question.id}
             compact
             title={`${index + 1}. ${question.prompt}`}
-            detail={`${t(`surveys.builder.types.${question.type}`)} · ${t(question.required ? 'surveys.builder.required' : 'surveys.builder.optional')}`}
+            detail={dotted(
+              t(`surveys.builder.types.${question.type}`),
+              t(
+                question.required
+                  ? 'surveys.builder.required'
+                  : 'surveys.builder.optional',
+              ),
+            )}
             onPress={() => setEditing(question)}
             control={
               <IconButton
-                icon={EllipsisVertical}
+                icon={Ellipsis}
                 label={t('surveys.builder.questionActions', {
                   number: index + 1,
                 })}
@@ -91,12 +111,12 @@ export function QuestionsSection({
           items={[
             menuAt > 0 && {
               icon: ArrowUp,
-              label: t('surveys.builder.moveUp'),
+              label: t('common.moveUp'),
               onPress: () => list.move(menuAt, menuAt - 1),
             },
             menuAt < questions.length - 1 && {
               icon: ArrowDown,
-              label: t('surveys.builder.moveDown'),
+              label: t('common.moveDown'),
               onPress: () => list.move(menuAt, menuAt + 1),
             },
             {
@@ -112,7 +132,7 @@ export function QuestionsSection({
               icon: Trash,
               label: t('common.delete'),
               destructive: true,
-              onPress: () => list.remove(menuAt),
+              onPress: () => askToDelete(menuAt),
             },
           ]}
         />

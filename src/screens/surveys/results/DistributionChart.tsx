@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import Svg, { Rect } from 'react-native-svg';
 import { Inline, Stack } from '@components/common/Layout';
+import { Meter } from '@components/common/Meter';
 import { Text } from '@components/common/Text';
 import { percentOf } from '@domain/percent';
-import { useColors } from '@theme/ThemeProvider';
-
-const BAR = { height: 10, rx: 5 };
 
 export type DistributionChartProps = {
   labels: string[];
@@ -20,7 +17,6 @@ export function DistributionChart({
   answered,
 }: DistributionChartProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const most = Math.max(...counts);
   return (
     <Stack gap="sm">
@@ -37,14 +33,11 @@ export function DistributionChart({
               })}
             </Text>
           </Inline>
-          <Svg width="100%" height={BAR.height} aria-hidden>
-            <Rect {...BAR} width="100%" fill={colors.navyTint} />
-            <Rect
-              {...BAR}
-              width={`${percentOf(count, answered)}%`}
-              fill={count === most ? colors.gold : colors.inactive}
-            />
-          </Svg>
+          <Meter
+            label={labels[position]}
+            fraction={count / answered}
+            tone={count === most ? 'gold' : 'grey'}
+          />
         </Stack>
       ))}
     </Stack>

@@ -7,6 +7,7 @@ import { Text } from '@components/common/Text';
 import { optionsOf } from '@domain/surveys/answers';
 import { SCALE_POINTS, type SurveyQuestion } from '@domain/surveys/records';
 import type { QuestionResult } from '@domain/surveys/results';
+import { dotted } from '@utils/dotted';
 import { DistributionChart } from './DistributionChart';
 
 export type ResultCardProps = {
@@ -21,7 +22,7 @@ function labelsOf(question: SurveyQuestion): string[] {
       ? { 0: question.lowLabel, [SCALE_POINTS.length - 1]: question.highLabel }
       : {};
   return optionsOf(question).map((option, position) =>
-    ends[position] ? `${option} · ${ends[position]}` : option,
+    ends[position] ? dotted(option, ends[position]) : option,
   );
 }
 

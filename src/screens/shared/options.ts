@@ -1,0 +1,15 @@
+import type { Option } from '@components/inputs/Chips';
+import type { Meeting } from '@domain/meetings/records';
+import type { Committee } from '@domain/people/records';
+import { formatInstant } from '@domain/time';
+
+export const committeeOption = ({ id, name }: Committee): Option<string> => ({
+  value: id,
+  label: name,
+});
+
+export const meetingOption = (meeting: Meeting): Option<string> => ({
+  value: meeting.id,
+  label: meeting.title,
+  detail: formatInstant(meeting.startAt, 'weekdayDate'),
+});
