@@ -42,7 +42,7 @@ test('a director edits their profile and choices, and signs a lost phone out', a
   await tap(page, /^Notification choices/);
   await expect(shown(page, /Alerts are off on this device/)).toBeVisible();
   await page
-    .getByRole('group', { name: 'Mail' })
+    .getByRole('group', { name: 'Email' })
     .getByRole('switch', { name: 'Surveys' })
     .click();
   await tap(page, 'Save');

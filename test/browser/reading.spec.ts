@@ -44,7 +44,7 @@ test('acceptance 8: a member who views 5 of 10 pages shows as 50% read, with the
     await expectPage(reader, `Page ${page} of 10`);
   }
   await tap(reader, 'More actions');
-  await tap(reader, 'Your reading');
+  await tap(reader, 'My reading');
   await expect(reader.getByTestId('reader')).toHaveText([
     /Max Director.*50% read/,
   ]);

@@ -36,6 +36,11 @@ export function layoutFaults(page: Page) {
         const name = element.ariaLabel ?? element.textContent.slice(0, 60);
         if (box.left < -1 || box.right > innerWidth + 1)
           faults.add(`Overflows sideways: ${name}`);
+        const holdsText = [...element.childNodes].some(
+          node => node instanceof Text,
+        );
+        if (holdsText && !element.closest('[dir="auto"]'))
+          faults.add(`A phone draws no text outside <Text>: ${name}`);
         if (!element.matches(controls)) continue;
         if (!name.trim()) faults.add(`Has no name: ${element.outerHTML}`);
         if (Math.round(Math.min(box.width, box.height)) < target)
