@@ -9,7 +9,7 @@ import { Sheet } from '@components/modals/Sheet';
 import type { AuditFilter } from '@domain/account/audit';
 import { SUBJECTS } from '@domain/contract';
 import { useCards } from '@hooks/useDirectory';
-import { personOption } from '@screens/people/personOption';
+import { personOption } from '@screens/shared/options';
 
 export type AuditFilterSheetProps = {
   filter: AuditFilter;

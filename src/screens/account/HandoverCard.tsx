@@ -7,7 +7,7 @@ import { updateMember } from '@domain/people/contracts';
 import type { DirectoryCard } from '@domain/people/records';
 import { useAction, useTask } from '@hooks/useAction';
 import type { Handover } from '@hooks/useDeletion';
-import { personOption } from '@screens/people/personOption';
+import { personOption } from '@screens/shared/options';
 
 export type HandoverCardProps = Handover;
 

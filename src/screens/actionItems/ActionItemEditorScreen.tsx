@@ -23,9 +23,8 @@ import { useCloseWhenSaved } from '@hooks/useCloseWhenSaved';
 import { useColleagues } from '@hooks/useDirectory';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { useMembership } from '@hooks/useSession';
-import { personOption } from '@screens/people/personOption';
 import { FormPage } from '@screens/shared/FormPage';
-import { meetingOption } from '@screens/shared/options';
+import { meetingOption, personOption } from '@screens/shared/options';
 import { PageWhenLoaded } from '@screens/shared/PageWhenLoaded';
 import type { ScreenProps } from '@typings/routes';
 

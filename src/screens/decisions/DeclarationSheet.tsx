@@ -14,6 +14,7 @@ import { useColleagues, useNameOf } from '@hooks/useDirectory';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { useMembership } from '@hooks/useSession';
 import { FormSheet } from '@screens/shared/FormSheet';
+import { personOption } from '@screens/shared/options';
 import { RegisteredInterestChips } from './RegisteredInterestChips';
 
 export type DeclarationSheetProps = DeclarationSubject & {
@@ -74,11 +75,7 @@ export function DeclarationSheet({
           control={control}
           name="userId"
           label={t('decisions.declarations.person')}
-          options={people.map(person => ({
-            value: person.userId,
-            label: person.fullName,
-            detail: person.title,
-          }))}
+          options={people.map(personOption)}
         />
       )}
       {userId ? (

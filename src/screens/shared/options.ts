@@ -1,6 +1,6 @@
 import type { Option } from '@components/inputs/Chips';
 import type { Meeting } from '@domain/meetings/records';
-import type { Committee } from '@domain/people/records';
+import type { Committee, DirectoryCard } from '@domain/people/records';
 import { formatInstant } from '@domain/time';
 
 export const committeeOption = ({ id, name }: Committee): Option<string> => ({
@@ -12,4 +12,14 @@ export const meetingOption = (meeting: Meeting): Option<string> => ({
   value: meeting.id,
   label: meeting.title,
   detail: formatInstant(meeting.startAt, 'weekdayDate'),
+});
+
+export const personOption = ({
+  userId,
+  fullName,
+  title,
+}: DirectoryCard): Option<string> => ({
+  value: userId,
+  label: fullName ?? '',
+  detail: title,
 });

@@ -10,8 +10,7 @@ import type { MeetingValues } from '@domain/meetings/details';
 import { sitsOn } from '@domain/meetings/invitees';
 import { useCommittees } from '@hooks/useBoard';
 import { useColleagues } from '@hooks/useDirectory';
-import { personOption } from '@screens/people/personOption';
-import { committeeOption } from '@screens/shared/options';
+import { committeeOption, personOption } from '@screens/shared/options';
 import { allLive } from '@utils/live';
 
 export type PeopleFieldsProps = { form: UseFormReturn<MeetingValues> };
