@@ -4,7 +4,6 @@ import {
   readdirSync,
   readFileSync,
   renameSync,
-  watch,
   writeFileSync,
 } from 'node:fs';
 import { functionUrl, HOST, PROJECT } from '../addresses';
@@ -13,7 +12,7 @@ import { Service } from './Service';
 
 export const savedDatabase = `${stackFolder}/database`;
 
-function composeRules(): void {
+export function composeRules(): void {
   const parts = readdirSync('rules')
     .filter(name => name.endsWith('.rules'))
     .map(name => readFileSync(`rules/${name}`, 'utf8'));
@@ -57,7 +56,6 @@ function writeCliHome(): string {
 
 export function emulatorService(keepData: boolean): Service {
   composeRules();
-  watch('rules', composeRules).unref();
   const home = writeCliHome();
   const load = existsSync(savedDatabase) ? ['--import', savedDatabase] : [];
   const save = keepData ? ['--export-on-exit', savedDatabase] : [];

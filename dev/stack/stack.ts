@@ -1,9 +1,10 @@
 import { execFile } from 'node:child_process';
-import { existsSync, mkdirSync, rmSync, watch } from 'node:fs';
+import { existsSync, mkdirSync, rmSync } from 'node:fs';
 import { promisify } from 'node:util';
 import { functionUrl, HOST, urlAt } from '../addresses';
-import { emulatorService, savedDatabase } from './emulators';
+import { composeRules, emulatorService, savedDatabase } from './emulators';
 import { ports, stackFolder } from './environment';
+import { onEdit } from './onEdit';
 import { checkPrerequisites } from './prerequisites';
 import { Service } from './Service';
 
@@ -38,17 +39,11 @@ export interface Stack {
 const bundleServers = (): Promise<unknown> =>
   run('npm', ['run', '--silent', 'bundle', '--workspaces']);
 
-function rebundleOnEdit(): void {
-  let timer: NodeJS.Timeout | undefined;
-  for (const folder of ['functions/src', 'domain', 'locales']) {
-    watch(folder, { recursive: true }, () => {
-      clearTimeout(timer);
-      timer = setTimeout(
-        () => bundleServers().catch(error => console.error(error.message)),
-        300,
-      );
-    });
-  }
+function followEdits(): void {
+  onEdit(['rules'], composeRules);
+  onEdit(['functions/src', 'domain', 'locales'], () =>
+    bundleServers().catch(error => console.error(error.message)),
+  );
 }
 
 function defineServices({ keepData, app }: StackOptions): Stack['services'] {
@@ -157,7 +152,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
     await stop();
     throw error;
   }
-  if (options.followServerEdits) rebundleOnEdit();
+  if (options.followServerEdits) followEdits();
   return { services, stop };
 }
 
