@@ -63,9 +63,17 @@ export async function tellOfComment(
         title: t('discussion.notices.mentioned', { name }),
       });
     } else if (follows && earlierText === null) {
+      const key = `thread_${threadId}`;
+      const told = await work.get('notifications', keyedNoticeId(key, userId));
+      // A second run of the trigger must not make a read notice unread.
+      if (
+        told?.aboutUserId === comment.userId &&
+        told.createdAt > comment.createdAt
+      )
+        continue;
       await notify(work, [userId], {
         ...notice,
-        key: `thread_${threadId}`,
+        key,
         title: t('discussion.notices.commented', { name }),
         mail: false,
       });
