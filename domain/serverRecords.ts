@@ -39,7 +39,13 @@ export interface JobBatch {
   jobIds: string[];
 }
 
+export interface FormatStamp {
+  id: string;
+  version: number;
+}
+
 export interface ServerCollections {
+  meta: FormatStamp;
   auditLog: AuditEntry;
   receipts: Receipt;
   jobs: Job;

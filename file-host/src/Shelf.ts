@@ -13,8 +13,7 @@ import { join, resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { recordId } from '@domain/fields';
 import { FileStoreError } from '@domain/FileStoreError';
-
-const FORMAT = '1';
+import { FORMATS } from '@domain/format';
 
 async function checksum(path: string): Promise<string> {
   const hash = createHash('sha256');
@@ -47,14 +46,18 @@ export class Shelf {
   }
 
   async open(): Promise<void> {
+    const known = String(FORMATS.files);
+    // An empty stamp is what a full disk leaves of a first start.
+    const found = existsSync(this.formatFile)
+      ? (await readFile(this.formatFile, 'utf8')).trim()
+      : '';
+    if (found && found !== known)
+      throw new Error(
+        `The directory is in format ${found}, and this file host reads format ${known}. Nothing was changed. Update the file host.`,
+      );
     await mkdir(this.files, { recursive: true, mode: 0o700 });
     await mkdir(this.incoming, { recursive: true, mode: 0o700 });
-    if (!existsSync(this.formatFile)) await writeFile(this.formatFile, FORMAT);
-    const format = (await readFile(this.formatFile, 'utf8')).trim();
-    if (format !== FORMAT)
-      throw new Error(
-        `The directory is in format ${format}, and this file host reads format ${FORMAT}.`,
-      );
+    if (!found) await writeFile(this.formatFile, known);
   }
 
   /** Removes what a killed host left behind. Newer parts may be another host's uploads. */

@@ -71,6 +71,10 @@ export const common = {
     confirm: 'Send reminder',
     done: 'Reminder sent',
   },
+  outdated: {
+    title: 'Update Gavelbook',
+    hint: 'Your data is in a newer format than this version can read. Your notes and papers are safe.',
+  },
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',
@@ -102,6 +106,8 @@ export const errors = {
   adminsOnly: 'Only an administrator of this board can do that.',
   refused: 'The server refused this change. You may no longer have access.',
   unknownAction: 'The server does not know this request. Update the app.',
+  newerDatabase:
+    'The database is in format {{found}}, and the server reads format {{known}}. Nothing was changed. Ask whoever runs Gavelbook to update the server.',
   reusedRequest: 'This request was already used for another change.',
   files: {
     expired: 'Sign in again to continue.',

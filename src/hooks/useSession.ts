@@ -14,6 +14,8 @@ export const useUserId = (): string =>
   useAppState(state => state.session.userId ?? '');
 export const useOnline = (): boolean =>
   useAppState(state => state.device.online);
+export const useIsOutdated = (): boolean =>
+  useAppState(state => state.device.outdated === true);
 export const useAppearance = (): Appearance =>
   useAppState(state => state.device.appearance);
 

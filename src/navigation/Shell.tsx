@@ -1,21 +1,23 @@
 import type { ReactElement } from 'react';
 import { StatusBar, View } from 'react-native';
 import { CrashGuard } from '@components/common/CrashGuard';
+import { UpdateNeeded } from '@components/common/UpdateNeeded';
 import { FeedbackProvider } from '@components/modals/FeedbackProvider';
-import { usePlatform } from '@hooks/usePlatform';
-import { useAppearance } from '@hooks/useSession';
+import { useCrashRecovery } from '@hooks/useCrashRecovery';
+import { useAppearance, useIsOutdated } from '@hooks/useSession';
 import { themedStyles, ThemeProvider } from '@theme/ThemeProvider';
 import { RootStack } from './RootStack';
 
 function Surface(): ReactElement {
   const styles = useStyles();
-  const { crashReporter } = usePlatform();
+  const recover = useCrashRecovery();
+  const isOutdated = useIsOutdated();
   return (
     <View style={styles.surface}>
       <StatusBar barStyle="light-content" />
-      <CrashGuard onCrash={error => crashReporter.capture(error, 'render')}>
+      <CrashGuard onCrash={recover}>
         <FeedbackProvider>
-          <RootStack />
+          {isOutdated ? <UpdateNeeded /> : <RootStack />}
         </FeedbackProvider>
       </CrashGuard>
     </View>

@@ -28,19 +28,19 @@ export function createCallAction(
   { functions }: FirebaseHandles,
   store: AppStore,
 ): CallAction {
-  /** Each action's last request, while its outcome is unknown. Trying again repeats its id. */
-  const unanswered = new Map<
-    string,
-    { inputJson: string; requestId: string }
-  >();
+  /**
+   * The last request, while its outcome is unknown. Trying again repeats its id. Any other
+   * request may have undone it, and after that a repeated id would be answered but not acted on.
+   */
+  let unanswered: { request: string; requestId: string } | null = null;
 
   return async (contract, input) => {
     requireOnline(store);
     const inputJson = JSON.stringify(input);
-    const earlier = unanswered.get(contract.name);
+    const request = contract.name + inputJson;
     const requestId =
-      earlier?.inputJson === inputJson ? earlier.requestId : newId();
-    unanswered.delete(contract.name);
+      unanswered?.request === request ? unanswered.requestId : newId();
+    unanswered = null;
     try {
       const send = httpsCallable<unknown, never>(
         functions,
@@ -57,8 +57,7 @@ export function createCallAction(
       ).data;
     } catch (error) {
       const refusal = toRefusal(error as FunctionsError);
-      if (refusal.code === 'unavailable')
-        unanswered.set(contract.name, { inputJson, requestId });
+      if (refusal.code === 'unavailable') unanswered = { request, requestId };
       throw refusal;
     }
   };

@@ -89,7 +89,9 @@ export function createRecords(
 
   function refreshToken(): Promise<void> {
     refreshing ??= (async () => {
-      await auth.currentUser?.getIdToken(true);
+      // Without a sign-in, a refusal says nothing about the person's access.
+      if (!auth.currentUser) throw new Error('Nobody is signed in');
+      await auth.currentUser.getIdToken(true);
     })().finally(() => {
       refreshing = null;
     });

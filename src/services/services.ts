@@ -53,7 +53,10 @@ function createServices(platform: Platform): Services {
     records,
     clock,
     crashReporter,
-    isOnline: () => store.getState().device.online,
+    isOnline() {
+      const { online, outdated } = store.getState().device;
+      return online && !outdated && store.getState().session.userId !== null;
+    },
     onSent: saved.absorb,
   });
 
@@ -77,19 +80,23 @@ function createServices(platform: Platform): Services {
     );
   }
 
-  async function purge(scope: string): Promise<void> {
+  async function purge(scope: string, keepUnsent: boolean): Promise<void> {
     live.detach(scope);
     saved.purge(scope);
-    await Promise.all([outbox.purge(scope), downloads.remove(scope)]).catch(
-      report,
-    );
+    await Promise.all([
+      keepUnsent || outbox.purge(scope),
+      downloads.remove(scope),
+    ]).catch(report);
   }
 
   /** The one way out, for removal, sign-out and deletion alike. */
-  function tearDown(scope: string): Promise<void> {
+  function tearDown(scope: string, { keepUnsent = false } = {}): Promise<void> {
     // Screens save drafts and reading progress as they close, after the first purge.
-    setTimeout(() => isInUse(scope) || purge(scope), SCREENS_CLOSED);
-    return purge(scope);
+    setTimeout(
+      () => isInUse(scope) || purge(scope, keepUnsent),
+      SCREENS_CLOSED,
+    );
+    return purge(scope, keepUnsent);
   }
 
   platform.watchConnection(online => {
@@ -105,6 +112,7 @@ function createServices(platform: Platform): Services {
   const session = startSession({
     platform,
     store,
+    memory,
     records,
     live,
     outbox,

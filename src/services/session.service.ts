@@ -1,6 +1,9 @@
 import { onAuthStateChanged, signOut, type User } from 'firebase/auth';
 import { isSignInValid } from '@domain/access';
+import { FORMAT_RECORD, FORMATS } from '@domain/format';
 import type { Membership } from '@domain/people/records';
+import type { FormatStamp } from '@domain/serverRecords';
+import { newerFormatMet } from '@store/slices/device.slice';
 import {
   membershipsChanged,
   signedIn,
@@ -8,6 +11,7 @@ import {
 } from '@store/slices/session.slice';
 import type { AppStore } from '@store/store';
 import type { Platform } from '@typings/platform';
+import type { DeviceMemory } from './deviceMemory.service';
 import { isRefusedByRules } from './failures';
 import type { LiveData } from './live.service';
 import type { Outbox } from './outbox.service';
@@ -16,6 +20,8 @@ import { scopeOf } from './scope';
 
 const FIRST_RETRY = 300;
 const SLOWEST_RETRY = 15_000;
+/** Whose unsent work waits on this device for them to sign in again. */
+const AWAITED_USER = 'awaitedUserId';
 
 export interface Session {
   /** Ends this sign-in and removes all of the person's data from the device. */
@@ -25,10 +31,11 @@ export interface Session {
 interface Parts {
   platform: Platform;
   store: AppStore;
+  memory: DeviceMemory;
   records: Records;
   live: LiveData;
   outbox: Outbox;
-  tearDown(scope: string): Promise<void>;
+  tearDown(scope: string, options?: { keepUnsent: boolean }): Promise<void>;
 }
 
 const accessOf = (membership: Membership): string =>
@@ -38,6 +45,7 @@ const accessOf = (membership: Membership): string =>
 export function startSession({
   platform,
   store,
+  memory,
   records,
   live,
   outbox,
@@ -45,6 +53,28 @@ export function startSession({
 }: Parts): Session {
   const { auth } = platform.firebase;
   let stopFollowing = (): void => undefined;
+  let isLeaving = false;
+
+  function leave(): Promise<void> {
+    isLeaving = true;
+    return signOut(auth);
+  }
+
+  /** An old app would take a newer database's refusals for lost access, and purge. */
+  function stopAtNewerFormat(userId: string): () => void {
+    return records.listen(
+      { boardId: null, collection: 'meta', id: FORMAT_RECORD },
+      stamp => {
+        if (!stamp || (stamp as FormatStamp).version <= FORMATS.database)
+          return;
+        stopFollowing();
+        store.dispatch(newerFormatMet());
+        live.detach(userId);
+      },
+      // Only signing out ends this listener.
+      () => undefined,
+    );
+  }
 
   function adopt(
     userId: string,
@@ -117,11 +147,12 @@ export function startSession({
 
     async function recover(error: unknown): Promise<void> {
       if (!isRefusedByRules(error)) throw error;
-      if (tokenIsFresh) return signOut(auth);
+      if (tokenIsFresh) return leave();
       await records.refreshToken();
       if (!stopped) follow(user, true);
     }
 
+    const stopChecking = stopAtNewerFormat(user.uid);
     const unsubscribe = records.listen(
       {
         boardId: null,
@@ -143,8 +174,21 @@ export function startSession({
     stopFollowing = () => {
       stopped = true;
       clearTimeout(retry);
+      stopChecking();
       unsubscribe();
     };
+  }
+
+  /**
+   * Firebase also ends a sign-in by itself, as after a password reset on another device.
+   * Unsent work then waits for its owner, until someone else signs in.
+   */
+  function handOver(ownerId: string | undefined, next: User | null): void {
+    memory.remove(AWAITED_USER);
+    if (!ownerId || ownerId === next?.uid) return;
+    const keepUnsent = !next && !isLeaving;
+    if (keepUnsent) memory.write(AWAITED_USER, ownerId);
+    void tearDown(ownerId, { keepUnsent });
   }
 
   const savedUserId = store.getState().session.userId;
@@ -154,11 +198,12 @@ export function startSession({
     const previousId = store.getState().session.userId;
     stopFollowing();
     store.dispatch(user ? signedIn(user.uid) : signedOut());
-    if (previousId && previousId !== user?.uid) void tearDown(previousId);
+    handOver(previousId ?? memory.read<string>(AWAITED_USER), user);
     if (!user) return;
+    isLeaving = false;
     if (previousId !== user.uid) void outbox.open(user.uid);
     follow(user);
   });
 
-  return { signOut: () => signOut(auth) };
+  return { signOut: leave };
 }

@@ -36,6 +36,7 @@ const SERVER_WRITTEN = [
   'invitations',
   'meetings',
   'memberships',
+  'meta',
   'minuteParts',
   'minutes',
   'resolutions',

@@ -11,6 +11,7 @@ import { newId } from '@domain/ids';
 import { withWrites } from '@domain/selection';
 import type { Instant } from '@domain/time';
 import { firestore } from './firebase';
+import { requireKnownFormat } from './format';
 import { queryOf, Reader, type SelectionOf } from './Reader';
 
 type Writes<Item> = Map<string, Item | null>;
@@ -97,9 +98,10 @@ function asRetryable(error: Error): never {
 }
 
 /** All of the steps' writes happen, or none. The steps may run more than once. */
-export function transact<Result>(
+export async function transact<Result>(
   steps: (work: Work) => Promise<Result> | Result,
 ): Promise<Result> {
+  await requireKnownFormat();
   return firestore().runTransaction(
     async transaction => {
       const work = new Work(transaction);
@@ -118,6 +120,7 @@ export async function eraseAll<Name extends CollectionName>(
   name: Name,
   selection: SelectionOf<Name>,
 ): Promise<void> {
+  await requireKnownFormat();
   for (;;) {
     const { docs } = await queryOf(name, { ...selection, limit: ERASE_BATCH })
       .select()

@@ -5,7 +5,8 @@ import { Stack } from './Layout';
 import { StateMessage } from './StateMessage';
 
 export type CrashGuardProps = {
-  onCrash(error: unknown): void;
+  /** Resolves to true when the cause may be gone, so that it is worth trying again unasked. */
+  onCrash(error: unknown): Promise<boolean>;
   children: ReactNode;
 };
 
@@ -19,9 +20,11 @@ export class CrashGuard extends Component<
     return { crashed: true };
   }
 
-  componentDidCatch(error: unknown): void {
-    this.props.onCrash(error);
+  async componentDidCatch(error: unknown): Promise<void> {
+    if (await this.props.onCrash(error)) this.tryAgain();
   }
+
+  tryAgain = (): void => this.setState({ crashed: false });
 
   render(): ReactNode {
     if (!this.state.crashed) return this.props.children;
@@ -34,7 +37,7 @@ export class CrashGuard extends Component<
           hint={t('common.crashed.hint')}
           action={{
             label: t('common.retry'),
-            onPress: () => this.setState({ crashed: false }),
+            onPress: this.tryAgain,
           }}
         />
       </Stack>

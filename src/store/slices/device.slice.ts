@@ -6,6 +6,8 @@ import { boardChosen, signedOut } from './session.slice';
 interface DeviceState {
   online: boolean;
   appearance: Appearance;
+  /** The database is in a format newer than this app's. */
+  outdated?: true;
   /** The screen to open on arriving at a board. */
   landing?: { boardId: string; destination?: Destination };
 }
@@ -16,6 +18,9 @@ export const deviceSlice = createSlice({
   reducers: {
     connectionChanged(state, { payload }: PayloadAction<boolean>) {
       state.online = payload;
+    },
+    newerFormatMet(state) {
+      state.outdated = true;
     },
     appearanceChosen(state, { payload }: PayloadAction<Appearance>) {
       state.appearance = payload;
@@ -30,4 +35,5 @@ export const deviceSlice = createSlice({
       .addCase(signedOut, state => ({ ...state, landing: undefined })),
 });
 
-export const { connectionChanged, appearanceChosen } = deviceSlice.actions;
+export const { connectionChanged, newerFormatMet, appearanceChosen } =
+  deviceSlice.actions;

@@ -1,0 +1,3 @@
+    match /meta/format {
+      allow get: if request.auth != null;
+    }
