@@ -37,7 +37,7 @@ export const common = {
   saveDraft: 'Save draft',
   saved: 'Saved',
   search: 'Search',
-  switchBoard: '{{name}}, switch board',
+  switchBoard: 'switch board',
   unread: '{{label}}, {{count}} unread',
   offlineBanner:
     'You are offline. Notes and RSVPs will sync later; other changes need a connection.',

@@ -9,6 +9,7 @@ export const reader = {
     title: 'Document',
     previous: 'Previous page',
     next: 'Next page',
+    position: '{{page}} of {{pageCount}}',
     goToPage: 'Go to page',
     goToPageFrom: 'Page {{page}} of {{pageCount}}, go to page',
     pageNumber: 'Page number',
@@ -94,7 +95,6 @@ export const reader = {
   book: {
     title: 'Board book',
     contents: 'Contents',
-    contentsOf: '{{title}}, contents',
     item: 'Item {{position}}',
     empty: 'No papers yet',
     emptyHint:

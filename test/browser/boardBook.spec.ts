@@ -104,7 +104,7 @@ test('a downloaded board book reads as one after an offline restart, and clearin
   await tap(page, 'Next page');
   await expectPage(page, 'Page 1 of 3');
   await addNote(page, 'Written on the plane');
-  await tap(page, 'Budget, contents');
+  await tap(page, /^Budget.*Contents$/);
   await expect(button(page, /^Strategy/)).toContainText('100%');
 
   await page.reload();

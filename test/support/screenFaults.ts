@@ -13,7 +13,11 @@ const CONTROLS = [
 ].join();
 
 async function axeFaults(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
+  // Loading axe takes longer than running it, so each page gets it once.
+  const axeSource = (await page.evaluate(() => 'axe' in window))
+    ? ';'
+    : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .options({ resultTypes: ['violations'], iframes: false })
     .exclude(BEHIND)

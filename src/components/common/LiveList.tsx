@@ -45,6 +45,7 @@ export function LiveList<Item extends { id: string }>({
       onEndReached={onEndReached}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       contentContainerStyle={styles.content}
     />
   );

@@ -46,12 +46,7 @@ function TabButton({
       style={styles.tab}
     >
       <Animated.View style={[styles.dot, fading]} />
-      <View>
-        <Icon glyph={icon} size={22} color={color} />
-        <View style={styles.badge}>
-          <CountBubble count={unread} />
-        </View>
-      </View>
+      <Icon glyph={icon} size={22} color={color} />
       <Text
         variant={active ? 'captionStrong' : 'caption'}
         color={color}
@@ -60,6 +55,9 @@ function TabButton({
       >
         {label}
       </Text>
+      <View style={styles.badge}>
+        <CountBubble count={unread} />
+      </View>
     </Tappable>
   );
 }
@@ -107,11 +105,5 @@ const useStyles = themedStyles(colors => ({
     borderRadius: corners.round,
     backgroundColor: colors.gold,
   },
-  badge: {
-    position: 'absolute',
-    top: -8,
-    right: -12,
-    width: 40,
-    alignItems: 'flex-end',
-  },
+  badge: { position: 'absolute', top: 3, left: '50%', marginLeft: 3 },
 }));

@@ -20,7 +20,7 @@ export type TitleBarProps = {
   title: string;
   subtitle?: string;
   onBack?(): void;
-  /** Makes the title a button, which screen readers call by this label. */
+  /** Makes the title a button. Screen readers say its label after the title. */
   titleAction?: { label: string; onPress(): void };
   actions?: (Omit<IconButtonProps, 'variant'> | false | null | undefined)[];
 };
@@ -83,7 +83,7 @@ export function TitleBar({
       {titleAction ? (
         <Tappable
           style={styles.words}
-          aria-label={titleAction.label}
+          aria-label={[title, subtitle, titleAction.label].join(', ')}
           onPress={titleAction.onPress}
         >
           {words}

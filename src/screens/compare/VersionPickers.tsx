@@ -17,6 +17,7 @@ import {
 } from '@domain/compare/spans';
 import type { Version } from '@domain/documents/records';
 import { formatInstant } from '@domain/time';
+import { dotted } from '@utils/dotted';
 
 export type VersionPickersProps = {
   /** Newest first. */
@@ -37,6 +38,10 @@ export function VersionPickers({
   const days = onBothSides(side =>
     formatInstant(pair[side].uploadedAt, 'date'),
   );
+  const dateOf = (side: Side): string =>
+    days.before === days.after
+      ? formatInstant(pair[side].uploadedAt, 'dateTime')
+      : days[side];
   const nameOf = ({ version, withdrawn }: Version): string =>
     t(withdrawn ? 'compare.withdrawnVersion' : 'common.version', { version });
 
@@ -57,7 +62,7 @@ export function VersionPickers({
             key={side}
             aria-label={t('common.labelled', {
               label: t(`compare.choose.${side}`),
-              value: nameOf(pair[side]),
+              value: dotted(nameOf(pair[side]), dateOf(side)),
             })}
             onPress={() => setChoosing(side)}
             style={[frame.box, frame.choice, styles.picker]}
@@ -72,10 +77,7 @@ export function VersionPickers({
                   color="secondary"
                   maxFontSizeMultiplier={1.4}
                 >
-                  {formatInstant(
-                    pair[side].uploadedAt,
-                    days.before === days.after ? 'dateTime' : 'date',
-                  )}
+                  {dateOf(side)}
                 </Text>
               </Stack>
               <Icon glyph={ChevronDown} size={18} color="secondary" />

@@ -37,6 +37,7 @@ export function HomeHeader({ now }: HomeHeaderProps): ReactElement {
   // The whole name, since its first word may be a title or a family name.
   const name = useProfile().data?.fullName;
   const greeting = t(`home.greeting.${partOfDay(now)}`);
+  const welcome = name ? t('home.greetingNamed', { greeting, name }) : greeting;
 
   return (
     <View
@@ -51,7 +52,9 @@ export function HomeHeader({ now }: HomeHeaderProps): ReactElement {
           <PersonAvatar userId={userId} ringed />
           <Tappable
             style={styles.words}
-            aria-label={t('common.switchBoard', { name: boardName })}
+            aria-label={[welcome, boardName, t('common.switchBoard')].join(
+              ', ',
+            )}
             onPress={() => navigate('BoardSwitcher')}
           >
             <Text
@@ -60,7 +63,7 @@ export function HomeHeader({ now }: HomeHeaderProps): ReactElement {
               numberOfLines={2}
               maxFontSizeMultiplier={1.4}
             >
-              {name ? t('home.greetingNamed', { greeting, name }) : greeting}
+              {welcome}
             </Text>
             <Inline gap="xs">
               <Text

@@ -38,7 +38,7 @@ export function Pager({ place, onAskPage }: PagerProps): ReactElement {
       <Tappable
         aria-label={t('reader.viewer.goToPageFrom', { page, pageCount })}
         onPress={() => onAskPage()}
-        style={{ minWidth: (String(pageCount).length + 1.5) * DIGIT_PAIR }}
+        style={{ minWidth: (String(pageCount).length + 2) * DIGIT_PAIR }}
       >
         <Text
           variant="detailStrong"
@@ -47,7 +47,7 @@ export function Pager({ place, onAskPage }: PagerProps): ReactElement {
           maxFontSizeMultiplier={1.3}
           style={styles.figures}
         >
-          {page} / {pageCount}
+          {t('reader.viewer.position', { page, pageCount })}
         </Text>
       </Tappable>
       <IconButton

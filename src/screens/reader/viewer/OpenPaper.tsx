@@ -76,7 +76,7 @@ export function OpenPaper({ place, book, find }: OpenPaperProps): ReactElement {
       )}
       titleAction={
         book && {
-          label: t('reader.book.contentsOf', { title: paper.title }),
+          label: t('reader.book.contents'),
           onPress: () => setSheet('contents'),
         }
       }
