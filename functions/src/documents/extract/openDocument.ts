@@ -2,12 +2,24 @@ import type { Pdfium } from './pdfium';
 
 const AS_DISPLAYED = 0;
 const FLATTENED = 1;
+const FORM_FIELD = 20;
 
 export interface OpenDocument {
   pageCount: number;
   /** Zero when the page cannot be read. */
   loadPage(index: number): number;
   close(): void;
+}
+
+function hasFormField(pdfium: Pdfium, page: number): boolean {
+  const count = pdfium.FPDFPage_GetAnnotCount(page);
+  for (let index = 0; index < count; index++) {
+    const annotation = pdfium.FPDFPage_GetAnnot(page, index);
+    const kind = pdfium.FPDFAnnot_GetSubtype(annotation);
+    pdfium.FPDFPage_CloseAnnot(annotation);
+    if (kind === FORM_FIELD) return true;
+  }
+  return false;
 }
 
 /** A form's values become part of a page's text only once they are drawn into it. */
@@ -22,7 +34,8 @@ function withFormValues(
     ...plain,
     loadPage(index) {
       const page = plain.loadPage(index);
-      if (!page) return page;
+      // Flattening parses a page twice more, even one that has only links.
+      if (!page || !hasFormField(pdfium, page)) return page;
       pdfium.FORM_OnAfterLoadPage(page, form);
       pdfium.FORM_OnBeforeClosePage(page, form);
       if (pdfium.FPDFPage_Flatten(page, AS_DISPLAYED) !== FLATTENED)
