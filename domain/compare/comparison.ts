@@ -6,9 +6,16 @@ import { piecesOf, type Piece } from './align/pieces';
 import { layoutsOf, type Layout } from './layout/layout';
 import { findMarginDifferences, type MarginDifference } from './margins';
 import { mapInSteps, type Steps } from './slices';
-import { onBothSides, SIDES, span, type Both, type Span } from './spans';
+import {
+  lengthOf,
+  onBothSides,
+  SIDES,
+  span,
+  type Both,
+  type Span,
+} from './spans';
 import { Flow } from './text/Flow';
-import { Vocabulary } from './text/Vocabulary';
+import { LineReader } from './text/LineReader';
 
 export interface MarginChange {
   pieces: Piece[];
@@ -30,11 +37,19 @@ export interface Comparison {
 
 /** A line this much shorter than the page's longest ends a paragraph, heading or table row. */
 const SHORT_LINE = 0.75;
+const USUAL_TOKENS_PER_WORD = 1.1;
 
 const linksFor = (flows: Both<Flow>): Links =>
   new Links(
     onBothSides(side => flows[side].keys.subarray(0, flows[side].length)),
   );
+
+function expectedTokens({ lines }: Layout): number {
+  const words = lines
+    .flatMap(own => own.slice(-1))
+    .reduce((sum, last) => sum + last.firstWord + lengthOf(last.reading), 0);
+  return Math.ceil(words * USUAL_TOKENS_PER_WORD);
+}
 
 function* readBody(flow: Flow, layout: Layout): Steps {
   yield* mapInSteps(layout.lines, (lines, page) => {
@@ -45,7 +60,7 @@ function* readBody(flow: Flow, layout: Layout): Steps {
     );
     for (const line of lines) {
       if (running.includes(line)) continue;
-      flow.addLine(line.text, page, line.firstWord);
+      flow.addLine(line.reading, page, line.firstWord);
       if (layout.contentsEntries.has(line)) flow.endContentsEntry();
       else if (line.text.length < longest * SHORT_LINE) flow.endParagraph();
     }
@@ -62,10 +77,8 @@ function* compareMargins(
       const flow = flows[side];
       const start = flow.length;
       const downward = [...lines[side]].sort((a, b) => a.line.y - b.line.y);
-      for (const { text, line } of downward) {
-        flow.addLine(text, page[side], line.firstWord);
-        flow.endText();
-      }
+      for (const { text, line } of downward)
+        flow.addApart(text, page[side], line.firstWord);
       return span(start, flow.length);
     }),
   );
@@ -93,9 +106,11 @@ function pagesWithoutText({ lines, running }: Layout): number[] {
 }
 
 export function* compareTexts(pages: Both<PageText[]>): Steps<Comparison> {
-  const layouts = yield* layoutsOf(pages);
-  const vocabulary = new Vocabulary();
-  const flows = onBothSides(side => new Flow(pages[side], vocabulary));
+  const reader = new LineReader([...pages.before, ...pages.after]);
+  const layouts = yield* layoutsOf(pages, reader);
+  const flows = onBothSides(
+    side => new Flow(pages[side], reader, expectedTokens(layouts[side])),
+  );
   for (const side of SIDES) yield* readBody(flows[side], layouts[side]);
   for (const side of SIDES) flows[side].mendBrokenWords();
 

@@ -26,13 +26,18 @@ const LOOK_OF_CHANGE = { before: 'removed', after: 'added' } as const;
 export const tokensIn = (pieces: Piece[]): number =>
   pieces.reduce((sum, piece) => sum + longerSideOf(piece), 0);
 
+function splitSpan({ start, end }: Span, count: number): [Span, Span] {
+  const middle = Math.min(end, start + count);
+  return [span(start, middle), span(middle, end)];
+}
+
 function splitPiece(piece: Piece, counts: Both<number>): [Piece, Piece] {
-  const middle = onBothSides(side =>
-    Math.min(piece[side].end, piece[side].start + counts[side]),
-  );
+  const { kind, move } = piece;
+  const before = splitSpan(piece.before, counts.before);
+  const after = splitSpan(piece.after, counts.after);
   return [
-    { ...piece, ...onBothSides(side => span(piece[side].start, middle[side])) },
-    { ...piece, ...onBothSides(side => span(middle[side], piece[side].end)) },
+    { kind, before: before[0], after: after[0], move },
+    { kind, before: before[1], after: after[1], move },
   ];
 }
 
@@ -41,10 +46,15 @@ export function cut(pieces: Piece[], count: number): [Piece[], Piece[]] {
   const parts: [Piece[], Piece[]] = [[], []];
   let left = count;
   for (const piece of pieces) {
-    splitPiece(piece, { before: left, after: left }).forEach((half, index) => {
-      if (longerSideOf(half) > 0) parts[index].push(half);
-    });
-    left = Math.max(0, left - longerSideOf(piece));
+    const length = longerSideOf(piece);
+    if (left >= length) parts[0].push(piece);
+    else if (left <= 0) parts[1].push(piece);
+    else {
+      const [head, tail] = splitPiece(piece, { before: left, after: left });
+      parts[0].push(head);
+      parts[1].push(tail);
+    }
+    left -= length;
   }
   return parts;
 }

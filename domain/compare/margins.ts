@@ -1,7 +1,7 @@
 import type { Piece } from './align/pieces';
 import type { Layout } from './layout/layout';
 import { around, type EdgeLine } from './layout/lines';
-import { mapInSteps, type Steps } from './slices';
+import { MANY_PER_STEP, mapInSteps, type Steps } from './slices';
 import {
   onBothSides,
   OTHER_SIDE,
@@ -39,16 +39,20 @@ function* pairPages(
     partners.before[before].push(after);
     partners.after[after].push(before);
   }
-  yield* mapInSteps(pieces, piece => {
-    const length = shorterSideOf(piece);
-    if (piece.kind !== 'same' || length < SHORTEST_TELLING_PIECE) return;
-    for (let at = 1; at < length - 1; at += SHORTEST_TELLING_PIECE) {
-      pair(
-        flows.before.pages[piece.before.start + at],
-        flows.after.pages[piece.after.start + at],
-      );
-    }
-  });
+  yield* mapInSteps(
+    pieces,
+    piece => {
+      const length = shorterSideOf(piece);
+      if (piece.kind !== 'same' || length < SHORTEST_TELLING_PIECE) return;
+      for (let at = 1; at < length - 1; at += SHORTEST_TELLING_PIECE) {
+        pair(
+          flows.before.pages[piece.before.start + at],
+          flows.after.pages[piece.after.start + at],
+        );
+      }
+    },
+    MANY_PER_STEP,
+  );
   // Pages that share no text are paired when they follow pages that do.
   partners.before.forEach((own, page) => {
     const next = (partners.before[page - 1]?.at(-1) ?? page - 1) + 1;

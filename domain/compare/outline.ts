@@ -2,8 +2,9 @@ import type { Move } from './align/moves';
 import type { Piece } from './align/pieces';
 import type { Comparison } from './comparison';
 import { cut, distanceToSentence, tokensIn } from './excerpts';
-import { mapInSteps, type Steps } from './slices';
+import { MANY_PER_STEP, mapInSteps, type Steps } from './slices';
 import { lengthOf, onBothSides, type Both, type Span } from './spans';
+import type { Flow } from './text/Flow';
 
 /** What a reader counts as one change: the edits to one sentence, with the words around them. */
 export interface Change {
@@ -26,11 +27,13 @@ const ALWAYS_JOINED = 2;
 const MOVE_OPENING = { least: 12, most: 40 };
 
 /** Where a version has none of the words, this is the page of the word before. */
-const pagesOf = ({ flows }: Comparison, stretch: Both<Span>): Both<number> =>
-  onBothSides(side => {
-    const { start, end } = stretch[side];
-    return (flows[side].pages[Math.min(start, end - 1)] ?? 0) + 1;
-  });
+const pageOf = ({ pages }: Flow, { start, end }: Span): number =>
+  (pages[Math.min(start, end - 1)] ?? 0) + 1;
+
+const pagesOf = ({ flows }: Comparison, stretch: Both<Span>): Both<number> => ({
+  before: pageOf(flows.before, stretch.before),
+  after: pageOf(flows.after, stretch.after),
+});
 
 /** The whole paper in order, as changes and the unchanged stretches between them. */
 export function* outlineOf(comparison: Comparison): Steps<Passage[]> {
@@ -92,20 +95,24 @@ export function* outlineOf(comparison: Comparison): Steps<Passage[]> {
     quiet = rest;
   }
 
-  yield* mapInSteps(comparison.pieces, (piece, index) => {
-    const { kind, move } = piece;
-    const previous = comparison.pieces[index - 1];
-    if (move && kind === 'left') {
-      settle(false);
-      passages.push({ kind, page: pagesOf(comparison, move) });
-    } else if (move && (previous?.move !== move || previous.kind === 'left'))
-      addMove(piece, move);
-    else {
-      if (previous?.move && !move) settle(false);
-      if (kind === 'changed') addEdit(piece);
-      else quiet.push(piece);
-    }
-  });
+  yield* mapInSteps(
+    comparison.pieces,
+    (piece, index) => {
+      const { kind, move } = piece;
+      const previous = comparison.pieces[index - 1];
+      if (move && kind === 'left') {
+        settle(false);
+        passages.push({ kind, page: pagesOf(comparison, move) });
+      } else if (move && (previous?.move !== move || previous.kind === 'left'))
+        addMove(piece, move);
+      else {
+        if (previous?.move && !move) settle(false);
+        if (kind === 'changed') addEdit(piece);
+        else quiet.push(piece);
+      }
+    },
+    MANY_PER_STEP,
+  );
   settle(false);
 
   for (const { pieces, page, pages } of comparison.margins)

@@ -23,14 +23,18 @@ export async function inSlices<Result>(
   throw new Error('The work was cancelled');
 }
 
+/** For items so quick that pausing after each would cost more than the work. */
+export const MANY_PER_STEP = 64;
+
 export function* mapInSteps<Item, Result>(
   items: Item[],
   change: (item: Item, index: number) => Result,
+  perStep = 1,
 ): Steps<Result[]> {
   const results: Result[] = [];
-  for (const item of items) {
-    results.push(change(item, results.length));
-    yield;
+  for (let index = 0; index < items.length; index++) {
+    results.push(change(items[index], index));
+    if (index % perStep === 0) yield;
   }
   return results;
 }

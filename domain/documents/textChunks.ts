@@ -26,20 +26,25 @@ export function packPage({ boxes, ...page }: PageText): PackedPage {
   return { ...page, boxes: digits.join('') };
 }
 
+function unpackCoordinate(packed: string, at: number): number {
+  const high = packed.charCodeAt(2 * at) - ZERO;
+  const low = packed.charCodeAt(2 * at + 1) - ZERO;
+  return (high * BASE + low) / STEPS;
+}
+
 function unpackBoxes(packed: string): Float32Array {
   const boxes = new Float32Array(packed.length / 2);
-  for (let at = 0; at < boxes.length; at++) {
-    const high = packed.charCodeAt(2 * at) - ZERO;
-    const low = packed.charCodeAt(2 * at + 1) - ZERO;
-    boxes[at] = (high * BASE + low) / STEPS;
-  }
+  for (let at = 0; at < boxes.length; at++)
+    boxes[at] = unpackCoordinate(packed, at);
   return boxes;
 }
+
+const packedBoxes = new WeakMap<PageText, string>();
 
 /** Boxes are unpacked on first use, since search and comparison mostly need only the text. */
 export function unpackPage(page: PackedPage): PageText {
   let boxes: Float32Array | undefined;
-  return {
+  const unpacked = {
     width: page.width,
     height: page.height,
     text: page.text,
@@ -47,6 +52,14 @@ export function unpackPage(page: PackedPage): PageText {
       return (boxes ??= unpackBoxes(page.boxes));
     },
   };
+  packedBoxes.set(unpacked, page.boxes);
+  return unpacked;
+}
+
+/** Reads single entries of `page.boxes`, without unpacking the rest of a stored page's. */
+export function coordinatesOf(page: PageText): (at: number) => number {
+  const packed = packedBoxes.get(page);
+  return at => (packed ? unpackCoordinate(packed, at) : page.boxes[at]);
 }
 
 /** What it takes to find a version's chunks. A scan has none. */

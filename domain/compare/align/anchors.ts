@@ -42,11 +42,12 @@ function* longestChain(anchors: Both<number>[]): Steps<Both<number>[]> {
   const previous = new Int32Array(anchors.length);
   for (let index = 0; index < anchors.length; index++) {
     const { before } = anchors[index];
-    const isLater = (at: number): boolean => anchors[tails[at]].before > before;
-    const length =
-      tails.length > 0 && isLater(tails.length - 1)
-        ? firstIndexWhere(tails.length, isLater)
-        : tails.length;
+    let { length } = tails;
+    if (length > 0 && anchors[tails[length - 1]].before > before)
+      length = firstIndexWhere(
+        length,
+        at => anchors[tails[at]].before > before,
+      );
     previous[index] = length > 0 ? tails[length - 1] : -1;
     tails[length] = index;
     if (index % TOKENS_PER_STEP === 0) yield;

@@ -1,4 +1,4 @@
-import type { Steps } from '../slices';
+import { MANY_PER_STEP, type Steps } from '../slices';
 import { lengthOf, shorterSideOf, span, type Both, type Span } from '../spans';
 import { align } from './align';
 import { eachPhrase } from './anchors';
@@ -18,26 +18,28 @@ const MOST_PLACES_TRIED = 8;
 /** A shorter passage has moved only if it is most of what was removed or added there. */
 const SURELY_MOVED = 25;
 const SHORTEST_MOVE = 8;
-const TOKENS_PER_STEP = 16_384;
+
+/** The end of the tokens from `start` that are matched one after another, or not at all. */
+function endOfRun(partners: Int32Array, start: number): number {
+  const step = partners[start] === UNLINKED ? 0 : 1;
+  const { length } = partners;
+  let end = start + 1;
+  while (end < length && partners[end] === partners[end - 1] + step) end += 1;
+  return end;
+}
 
 /** The stretches between firm matches. A stray match inside one may be part of a move. */
 function* looseRegions(partners: Int32Array): Steps<Span[]> {
   const regions: Span[] = [];
   let start = 0;
-  let runStart = 0;
-  function scan(from: number, to: number): void {
-    for (let at = from; at < to; at++) {
-      if (partners[at] === UNLINKED) runStart = at + 1;
-      else if (at > runStart && partners[at] !== partners[at - 1] + 1)
-        runStart = at;
-      if (at + 1 - runStart < PHRASE) continue;
-      if (runStart > start) regions.push(span(start, runStart));
-      start = at + 1;
+  for (let at = 0, runs = 0; at < partners.length; runs++) {
+    const end = endOfRun(partners, at);
+    if (partners[at] !== UNLINKED && end - at >= PHRASE) {
+      if (at > start) regions.push(span(start, at));
+      start = end;
     }
-  }
-  for (let from = 0; from < partners.length; from += TOKENS_PER_STEP) {
-    scan(from, Math.min(partners.length, from + TOKENS_PER_STEP));
-    yield;
+    at = end;
+    if (runs % MANY_PER_STEP === 0) yield;
   }
   regions.push(span(start, partners.length));
   return regions.filter(region => lengthOf(region) >= SHORTEST_MOVE);

@@ -1,4 +1,4 @@
-import { mapInSteps, type Steps } from '../slices';
+import { MANY_PER_STEP, mapInSteps, type Steps } from '../slices';
 import {
   lengthOf,
   longerSideOf,
@@ -75,7 +75,7 @@ function* walk(
         move: within,
       });
     }
-    yield;
+    if (pieces.length % MANY_PER_STEP === 0) yield;
   }
   return pieces;
 }
@@ -138,9 +138,13 @@ export function* piecesOf(
   moves: Move[] = [],
 ): Steps<Piece[]> {
   const pieces = yield* walk(links, whole, moves, null);
-  yield* mapInSteps(pieces, (piece, index) => {
-    if (isRespelling(flows, piece)) piece.kind = 'same';
-    else slide(flows, pieces, index);
-  });
+  yield* mapInSteps(
+    pieces,
+    (piece, index) => {
+      if (isRespelling(flows, piece)) piece.kind = 'same';
+      else slide(flows, pieces, index);
+    },
+    MANY_PER_STEP,
+  );
   return pieces.filter(piece => longerSideOf(piece) > 0);
 }

@@ -3,14 +3,17 @@ import type { Line } from './lines';
 
 interface Entry {
   line: Line;
-  /** The line's own title, and the same after the line above, in case it wrapped. */
-  titles: string[];
+  title: string;
+  /** The line above, in case the title wrapped. */
+  above: string;
   target: number;
 }
 
+const ZERO = '0'.charCodeAt(0);
 const FURTHEST_TARGET = 1000;
 const FIRST_ENTRIES_TRIED = 4;
 const ASCENDING_SHARE = 0.8;
+const OPENS_PLAINLY = /^[a-z\d][ -~]/i;
 
 const squeezed = (text: string): string =>
   text
@@ -21,13 +24,13 @@ const squeezed = (text: string): string =>
 function entriesOn(lines: Line[]): Entry[] {
   const entries: Entry[] = [];
   lines.forEach((line, index) => {
-    const last = line.text[line.text.length - 1];
-    if (last < '0' || last > '9') return;
+    const last = line.text.charCodeAt(line.text.length - 1);
+    if (last < ZERO || last > ZERO + 9) return;
     const digits = /(?: |\.\.|[·…])(\d{1,4})$/.exec(line.text.slice(-6))?.[1];
     if (!digits) return;
     const title = line.text.slice(0, -digits.length);
-    const titles = [title, `${lines[index - 1]?.text ?? ''}${title}`];
-    entries.push({ line, titles, target: Number(digits) });
+    const above = lines[index - 1]?.text ?? '';
+    entries.push({ line, title, above, target: Number(digits) });
   });
   const ascending = entries.filter(
     ({ target }, index) => index === 0 || target >= entries[index - 1].target,
@@ -38,11 +41,25 @@ function entriesOn(lines: Line[]): Entry[] {
     : [];
 }
 
-function hasHeading(lines: string[], title: string): boolean {
-  return lines.some((_, first) => {
+/** Rules most lines out by their first letter, which is quicker than squeezing them. */
+function mayOpen({ text }: Line, title: string): boolean {
+  const first = text.charAt(0).toLowerCase();
+  return first === title[0] || !OPENS_PLAINLY.test(text);
+}
+
+function hasHeading(
+  lines: Line[],
+  title: string,
+  wordingOf: (line: Line) => string,
+): boolean {
+  return lines.some((line, first) => {
+    if (!mayOpen(line, title)) return false;
     let length = 0;
-    for (let at = first; lines[at] && title.startsWith(lines[at], length); at++)
-      length += lines[at].length;
+    for (let at = first; at < lines.length && length < title.length; at++) {
+      const part = wordingOf(lines[at]);
+      if (!part || !title.startsWith(part, length)) break;
+      length += part.length;
+    }
     return length === title.length;
   });
 }
@@ -55,29 +72,32 @@ export function* findContentsEntries(
   lines: Line[][],
   pageNumbers: number[][],
 ): Steps<Set<Line>> {
-  const squeezedPages: string[][] = [];
-  const squeezedLinesOf = (page: number): string[] =>
-    (squeezedPages[page] ??= squeezed(
-      lines[page].map(({ text }) => text).join('\n'),
-    ).split('\n'));
+  const wordings = new Map<Line, string>();
+  function wordingOf(line: Line): string {
+    const wording = wordings.get(line) ?? squeezed(line.text);
+    wordings.set(line, wording);
+    return wording;
+  }
   const pagesNumbered = new Map<number, number[]>();
   pageNumbers.forEach((numbers, page) => {
     for (const number of numbers)
       pagesNumbered.set(number, [...(pagesNumbered.get(number) ?? []), page]);
   });
 
-  function leadsToHeading({ titles, target }: Entry, from: number): boolean {
+  function leadsToHeading(
+    { title, above, target }: Entry,
+    from: number,
+  ): boolean {
     const page =
       pagesNumbered
         .get(target)
         ?.find(other => other >= from && other < from + FURTHEST_TARGET) ??
       target - 1;
     if (page < from || !lines[page]) return false;
-    return titles
-      .map(squeezed)
-      .some(
-        title => /\D/.test(title) && hasHeading(squeezedLinesOf(page), title),
-      );
+    return [title, above + title].some(text => {
+      const heading = squeezed(text);
+      return /\D/.test(heading) && hasHeading(lines[page], heading, wordingOf);
+    });
   }
 
   const confirmed = yield* mapInSteps(lines, (own, page) => {
@@ -89,7 +109,7 @@ export function* findContentsEntries(
     )
       return [];
     const leading = entries.filter(entry => leadsToHeading(entry, page));
-    const titles = new Set(leading.map(entry => entry.titles[0]));
+    const titles = new Set(leading.map(entry => entry.title));
     return titles.size > 1 && titles.size * 2 >= entries.length ? leading : [];
   });
   return new Set(confirmed.flat().map(({ line }) => line));

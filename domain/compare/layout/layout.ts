@@ -1,6 +1,7 @@
 import type { PageText } from '../../documents/pageText';
 import { mapInSteps, type Steps } from '../slices';
 import { onBothSides, SIDES, type Both } from '../spans';
+import type { LineReader } from '../text/LineReader';
 import { findContentsEntries } from './contents';
 import {
   areLevel,
@@ -23,8 +24,8 @@ export interface Layout {
   contentsEntries: Set<Line>;
 }
 
-function* layoutOf(pages: PageText[]): Steps<Layout> {
-  const lines = yield* mapInSteps(pages, linesOf);
+function* layoutOf(pages: PageText[], reader: LineReader): Steps<Layout> {
+  const lines = yield* mapInSteps(pages, page => linesOf(page, reader));
   const edges = yield* mapInSteps(lines, edgeLinesOf);
   const pageNumbers = yield* blankPageNumbers(pages, edges);
   yield* setFrames(lines, edges);
@@ -103,10 +104,13 @@ function* restoreBodyLines(layouts: Both<Layout>): Steps {
   }
 }
 
-export function* layoutsOf(pages: Both<PageText[]>): Steps<Both<Layout>> {
+export function* layoutsOf(
+  pages: Both<PageText[]>,
+  reader: LineReader,
+): Steps<Both<Layout>> {
   const layouts = {
-    before: yield* layoutOf(pages.before),
-    after: yield* layoutOf(pages.after),
+    before: yield* layoutOf(pages.before, reader),
+    after: yield* layoutOf(pages.after, reader),
   };
   yield* shareRunningLines(layouts);
   yield* restoreBodyLines(layouts);

@@ -1,7 +1,10 @@
 import type { PageText } from '../../documents/pageText';
+import { coordinatesOf } from '../../documents/textChunks';
+import type { LineReader, Reading } from '../text/LineReader';
 
 export interface Line {
   text: string;
+  reading: Reading;
   /** The index of its first word on the page. */
   firstWord: number;
   /** Its vertical middle and its height, in page coordinates. */
@@ -23,11 +26,6 @@ export interface EdgeLine {
   frame: string;
 }
 
-/** Stands for what is not compared, and keeps the line's words in their places. */
-export const BLANK = '\t';
-
-export const blanked = (text: string): string => text.replace(/[^ ]+/g, BLANK);
-
 const EDGE_DEPTH = 0.2;
 const LINES_PER_EDGE = 4;
 const APART_IN_LINE_HEIGHTS = 1.8;
@@ -38,19 +36,21 @@ export const MARGIN = 0.07;
 
 export const isWhereBodyStarts = (y: number): boolean => y > MARGIN && y < 0.5;
 
-export function linesOf({ text, boxes }: PageText): Line[] {
-  let words = 0;
-  return (text ? text.split('\n') : []).map(line => {
-    const firstWord = words;
-    let space = -1;
-    do {
-      words += 1;
-      space = line.indexOf(' ', space + 1);
-    } while (space >= 0);
-    const height = boxes[firstWord * 4 + 3];
-    const y = boxes[firstWord * 4 + 1] + height / 2;
-    return { text: line, firstWord, y, height };
-  });
+export function linesOf(page: PageText, reader: LineReader): Line[] {
+  const { text } = page;
+  const coordinate = coordinatesOf(page);
+  const lines: Line[] = [];
+  for (let start = 0, firstWord = 0; start < text.length;) {
+    const lineBreak = text.indexOf('\n', start);
+    const end = lineBreak < 0 ? text.length : lineBreak;
+    const reading = reader.readLine(text, start, end);
+    const height = coordinate(firstWord * 4 + 3);
+    const y = coordinate(firstWord * 4 + 1) + height / 2;
+    lines.push({ text: reading.text, reading, firstWord, y, height });
+    firstWord += reading.end - reading.start;
+    start = end + 1;
+  }
+  return lines;
 }
 
 function outermost(inward: Line[], edge: 0 | 1): EdgeLine[] {
@@ -87,8 +87,9 @@ export function around<Item>(
   page: number,
   reach: number,
 ): Item[] {
-  return ([] as Item[]).concat(
-    ...pages.slice(Math.max(0, page - reach), page),
-    ...pages.slice(page + 1, page + 1 + reach),
-  );
+  const items: Item[] = [];
+  const last = Math.min(pages.length - 1, page + reach);
+  for (let other = Math.max(0, page - reach); other <= last; other++)
+    if (other !== page) items.push(...pages[other]);
+  return items;
 }

@@ -1,12 +1,7 @@
 import { wordBox, type PageText } from '../../documents/pageText';
 import { mapInSteps, type Steps } from '../slices';
-import {
-  around,
-  blanked,
-  isWhereBodyStarts,
-  MARGIN,
-  type EdgeLine,
-} from './lines';
+import { blanked } from '../text/spelling';
+import { around, isWhereBodyStarts, MARGIN, type EdgeLine } from './lines';
 
 interface Candidate extends Pick<EdgeLine, 'text' | 'wording'> {
   edge: EdgeLine;
@@ -46,6 +41,8 @@ function candidatesIn(
   const { text, line } = edge;
   const apart = edge.apart && (edge.isOutermost || !isWhereBodyStarts(line.y));
   if (!apart && text.length > LONGEST_BARE_NUMBERING) return [];
+  const isRoman = apart && ROMAN.includes(text);
+  if (!isRoman && !/\d/.test(text)) return [];
   const found: Candidate[] = [];
   const add = (
     value: number,
@@ -62,9 +59,10 @@ function candidatesIn(
       wording: wording.trim(),
     });
   };
-  if (apart && ROMAN.includes(text)) add(ROMAN.indexOf(text) + 1, '', text, '');
+  if (isRoman) add(ROMAN.indexOf(text) + 1, '', text, '');
 
-  for (const match of text.matchAll(NUMBERING)) {
+  // `matchAll` would copy the pattern for each line, which takes longer than the search.
+  for (let match; (match = NUMBERING.exec(text));) {
     const [own, label, digits] = match;
     const value = Number(digits);
     const lead = text.slice(0, match.index);

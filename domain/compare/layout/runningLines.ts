@@ -3,20 +3,21 @@ import { areLevel, around, type EdgeLine, type Line } from './lines';
 
 const REACH = 3;
 
+const isOnceAmong = (lines: Line[], line: Line): boolean =>
+  !lines.some(other => other !== line && other.text === line.text);
+
 function* findRepeating(
   lines: Line[][],
   edges: EdgeLine[][],
 ): Steps<Set<EdgeLine>> {
   const repeating = yield* mapInSteps(edges, (own, page) => {
     const nearby = around(edges, page, REACH);
-    const isOncePerPage = ({ line }: EdgeLine): boolean =>
-      !lines[page].some(other => other !== line && other.text === line.text);
     return own.filter(
       edge =>
         nearby.some(
-          other => areLevel(edge, other) && other.frame === edge.frame,
+          other => other.frame === edge.frame && areLevel(edge, other),
         ) &&
-        (edge.apart || isOncePerPage(edge)),
+        (edge.apart || isOnceAmong(lines[page], edge.line)),
     );
   });
   return new Set(repeating.flat());

@@ -5,6 +5,15 @@ import type { EdgeLine, Line } from './lines';
 const PAGES_BACK = 2;
 const HAS_WORD = /[^\d\s!-@]{2}/;
 
+/** Rules most lines out by their first letter. */
+function mayBeEndOf(header: string, text: string): boolean {
+  const first = text.charAt(0).toLowerCase();
+  return (
+    first === header.charAt(0).toLowerCase() ||
+    first === header.charAt(header.length - text.length).toLowerCase()
+  );
+}
+
 /** What remains of a header without the heading that it starts or ends with. */
 function frameOf({ wording, line }: EdgeLine, nearby: Line[][]): string | null {
   const header = wording.toLowerCase();
@@ -14,11 +23,9 @@ function frameOf({ wording, line }: EdgeLine, nearby: Line[][]): string | null {
     for (const { text, y } of lines) {
       if (text.length > header.length || text.length < longest.length) continue;
       const isFurtherIn = line.y < 0.5 ? y > line.y : y < line.y;
+      if (!isFurtherIn || !mayBeEndOf(wording, text)) continue;
       const heading = text.toLowerCase();
-      if (
-        isFurtherIn &&
-        (header.endsWith(heading) || header.startsWith(heading))
-      ) {
+      if (header.endsWith(heading) || header.startsWith(heading)) {
         count = heading === longest ? count + 1 : 1;
         longest = heading;
       }

@@ -3,14 +3,15 @@ import { geometryOf } from '../../reader/annotations';
 import { boundsOf } from '../../reader/geometry';
 import { nearestWord } from '../../reader/highlights';
 import type { Annotation } from '../../reader/records';
-import { linesOf } from '../layout/lines';
 
 /** What stands for the quotation of a pin or a drawing: the line nearest to its middle. */
 export function lineBeside(page: PageText, note: Annotation): string | null {
   const { x, y, width, height } = boundsOf(geometryOf(note));
   const word = nearestWord(page, { x: x + width / 2, y: y + height / 2 });
-  const lines = linesOf(page).filter(
-    line => word && line.firstWord <= word.index,
+  if (!word) return null;
+  let words = 0;
+  const lines = page.text.split('\n');
+  return (
+    lines.find(line => (words += line.split(' ').length) > word.index) ?? null
   );
-  return lines.at(-1)?.text ?? null;
 }

@@ -1,6 +1,7 @@
 import { wordBox, type Box, type PageText } from '../../documents/pageText';
-import { blanked } from '../layout/lines';
 import { indexesIn, type Span } from '../spans';
+import { extended } from './columns';
+import type { LineReader, Reading } from './LineReader';
 import { OPTIONAL_HYPHEN } from './spelling';
 import { PAGE_REFERENCE, type Vocabulary } from './Vocabulary';
 
@@ -10,10 +11,6 @@ export interface Place {
   word: number;
 }
 
-const MAY_HAVE_LEADER = /[.·…] ?[.·…]| \. \d/;
-const LEADER =
-  /[.·…](?:[.·…]| [.·…](?!\d)){3,}|…{2,}(?= ?\d+$)|(?: \.){1,3}(?= \d+$)/g;
-const SENTENCE_END = /(?:[^\d.]{2}|\d{3}|\d[a-z%])[.!?;؟]["”)]?$|[。！？；]/;
 const BETWEEN_LETTERS = /^[^\d!-@]-[^\d!-@£€¥]/;
 
 const COLUMNS = ['ids', 'keys', 'pages', 'words', 'endsParagraph'] as const;
@@ -32,27 +29,31 @@ export class Flow {
   readonly broken = new Map<number, { spelling: string; rest: Place[] }>();
   private ids = new Int32Array(0);
   private endsInHyphen = false;
+  private readonly vocabulary: Vocabulary;
 
   constructor(
     private readonly source: PageText[],
-    private readonly vocabulary: Vocabulary,
-  ) {}
+    private readonly reader: LineReader,
+    expectedLength: number,
+  ) {
+    this.vocabulary = reader.vocabulary;
+    this.resize(expectedLength);
+  }
 
-  addLine(text: string, page: number, firstWord: number): void {
-    const { vocabulary } = this;
-    const parts = (
-      MAY_HAVE_LEADER.test(text) ? text.replace(LEADER, blanked) : text
-    ).split(' ');
-    let last: number | undefined;
-    for (let index = 0; index < parts.length; index++) {
-      last = vocabulary.knownId(parts[index]);
-      if (last !== undefined) this.add(last, page, firstWord + index);
+  addLine({ start, end }: Reading, page: number, firstWord: number): void {
+    const { ids, vocabulary } = this.reader;
+    for (let at = start, word = firstWord; at < end; at++, word++) {
+      if (ids[at] >= 0) this.add(ids[at], page, word);
       else
-        for (last of vocabulary.idsOf(parts[index]))
-          this.add(last, page, firstWord + index);
+        for (const id of vocabulary.tokensOf(ids[at])) this.add(id, page, word);
     }
-    const ending = last === undefined ? '' : vocabulary.texts[last];
-    this.endsInHyphen = ending.length > 1 && ending[ending.length - 1] === '-';
+    this.endsInHyphen = vocabulary.endsInHyphen(ids[end - 1]);
+  }
+
+  /** Adds a header or footer, which continues nothing and is not continued. */
+  addApart(text: string, page: number, firstWord: number): void {
+    this.addLine(this.reader.readText(text), page, firstWord);
+    this.endText();
   }
 
   endParagraph(): void {
@@ -98,7 +99,7 @@ export class Flow {
       index <= 0 ||
       index >= this.length ||
       this.endsParagraph[index - 1] === 1 ||
-      SENTENCE_END.test(this.textAt(index - 1))
+      this.vocabulary.endsSentence(this.ids[index - 1])
     );
   }
 
@@ -109,7 +110,7 @@ export class Flow {
   private add(id: number, page: number, word: number): void {
     if (this.endsInHyphen)
       return this.continueWord(this.vocabulary.texts[id], { page, word });
-    if (this.length === this.ids.length) this.grow();
+    if (this.length === this.ids.length) this.resize(2 * this.length + 1024);
     const index = this.length++;
     this.ids[index] = id;
     this.keys[index] = this.vocabulary.keys[id];
@@ -117,12 +118,8 @@ export class Flow {
     this.words[index] = word;
   }
 
-  private grow(): void {
-    for (const name of COLUMNS) {
-      const longer = new Int32Array(2 * this.length + 1024);
-      longer.set(this[name]);
-      this[name] = longer;
-    }
+  private resize(length: number): void {
+    for (const name of COLUMNS) this[name] = extended(this[name], length);
   }
 
   private continueWord(tail: string, place: Place): void {

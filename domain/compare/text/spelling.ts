@@ -1,6 +1,8 @@
 /** Marks a hyphen at a line's end, which may or may not belong to the word. */
 export const OPTIONAL_HYPHEN = '\u00ad';
 
+/** Stands for what is not compared, and keeps the line's words in their places. */
+const BLANK = '\t';
 const PLAIN = /^[!-^a-~]+$/;
 // Only these are decomposed: doing so everywhere would make 10² equal 102.
 const PRESENTATION_FORMS = /[\u2f00-\u2fdf\ufb00-\ufdff\ufe70-\ufefc]/g;
@@ -10,6 +12,8 @@ const MEANINGFUL_SPACE =
   /[\p{L}\p{N}]\n[\p{L}\p{N}]|\d[.,]\n\d|\n[-–.,]\d|(?:^| )[-–]\n\d/u;
 /** A word this long, such as an address, is broken anywhere to fit its line. */
 const UNBREAKABLE = /^\S{30,}$/;
+
+export const blanked = (text: string): string => text.replace(/[^ ]+/g, BLANK);
 
 /** Most words are plain ASCII, which needs no cleaning. */
 export const isPlain = (word: string): boolean => PLAIN.test(word);
