@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { orBlank, requiredText, TEXT_LIMITS } from '../fields';
 import { t } from '../text';
 
-export const MAX_PHONE_LENGTH = 40;
+const MAX_PHONE_LENGTH = 40;
 
 const PHONE = /^\(?\+?([ ()./-]*\d){5,17}\)?(,? ?(x|ext\.?) ?\d{1,6})?$/i;
 

@@ -21,7 +21,7 @@ import {
 } from '../time';
 import type { Meeting } from './records';
 
-export const MEETING_LIMITS = {
+const MEETING_LIMITS = {
   days: 14,
   location: 300,
   videoUrl: 2000,

@@ -3,7 +3,7 @@ import { contract } from '../contract';
 import { idList, recordId } from '../fields';
 import { t } from '../text';
 
-export const MAX_REMINDED = 500;
+const MAX_REMINDED = 500;
 
 export const remindToReadContract = contract(
   'documents.remindToRead',

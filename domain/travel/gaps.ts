@@ -9,7 +9,7 @@ export type Occasion = Pick<
   'startAt' | 'endAt' | 'timeZone' | 'status'
 >;
 
-export const NO_TRAVEL_NOTICE = 72 * HOUR;
+const NO_TRAVEL_NOTICE = 72 * HOUR;
 /** A departure in the small hours needs no bed for that night. */
 const SMALL_HOURS = 4 * HOUR;
 

@@ -1,6 +1,6 @@
-import { newId } from '@domain/ids';
 import { t } from '@domain/text';
 import { administratorIds } from '../access/members';
+import { logAction } from '../core/auditLog';
 import { auth } from '../core/firebase';
 import { defineJob } from '../core/jobs';
 import { notify } from '../core/notify';
@@ -27,16 +27,11 @@ async function leaveBoard(work: Work, membershipId: string): Promise<void> {
     link: { type: 'person', id: userId },
     mail: () => ({ text: t('account.deletion.notice.mail', { name }) }),
   });
-  work.set('auditLog', {
-    id: newId(),
-    boardId,
-    actorId: userId,
-    subject: 'people',
-    action: 'people.eraseAccount',
+  logAction(
+    work,
+    { boardId, actorId: userId, action: 'people.eraseAccount' },
     title,
-    aboutUserId: null,
-    at: work.now,
-  });
+  );
 }
 
 /** Every step is safe to repeat, so a run that fails half way is simply run again. */

@@ -1,10 +1,11 @@
 import type { z } from 'zod';
 import { isSignInValid } from '@domain/access';
-import { subjectOf, type Contract } from '@domain/contract';
-import { membershipId, newId } from '@domain/ids';
+import type { Contract } from '@domain/contract';
+import { membershipId } from '@domain/ids';
 import type { Membership } from '@domain/people/records';
 import { Refusal } from '@domain/Refusal';
 import { t } from '@domain/text';
+import { logAction, type AuditNote } from './auditLog';
 import { notFound, type Reader } from './Reader';
 import { buildAction, type Action, type Identity, type Steps } from './runner';
 
@@ -15,13 +16,11 @@ interface OnBoard<Target> {
   caller: Membership;
 }
 
-type AuditNote = string | { title?: string; aboutUserId: string };
-
 interface BoardRules<Input, Target> {
   allow: 'admin' | 'anyMember';
   /** Loads the record whose board decides who may call. */
   target(reader: Reader, input: Input): Promise<Target> | Target;
-  /** What the audit log says was touched; null keeps the action out of it. Never a person's name. */
+  /** What the audit log says was touched; null keeps the action out of it. */
   audit: ((context: OnBoard<Target> & { input: Input }) => AuditNote) | null;
 }
 
@@ -68,20 +67,16 @@ export function boardAction<
       prepare: definition.prepare,
       async run(context) {
         const result = await definition.run(context);
-        if (definition.audit) {
-          const note = definition.audit(context);
-          context.work.set('auditLog', {
-            id: newId(),
-            boardId: context.boardId,
-            actorId: context.caller.userId,
-            subject: subjectOf(contract.name),
-            action: contract.name,
-            at: context.work.now,
-            ...(typeof note === 'string'
-              ? { title: note, aboutUserId: null }
-              : { title: note.title ?? '', aboutUserId: note.aboutUserId }),
-          });
-        }
+        if (definition.audit)
+          logAction(
+            context.work,
+            {
+              boardId: context.boardId,
+              actorId: context.caller.userId,
+              action: contract.name,
+            },
+            definition.audit(context),
+          );
         return result;
       },
     },

@@ -1,10 +1,11 @@
 import type { ActionName } from '@domain/contract';
-import { MAX_BOARDS_PER_PERSON, newId } from '@domain/ids';
+import { MAX_BOARDS_PER_PERSON } from '@domain/ids';
 import type { Membership } from '@domain/people/records';
 import { votesAs } from '@domain/people/voting';
 import { Refusal } from '@domain/Refusal';
 import { t } from '@domain/text';
 import { storeMemberships } from '../access/memberships';
+import { logAction } from '../core/auditLog';
 import type { Work } from '../core/Work';
 
 /** Puts a person on a board by their own act, and logs it there. */
@@ -35,14 +36,9 @@ export async function admit(
   await storeMemberships(work, boardId, [
     { userId, role, title, status: 'active', votes: votesAs(role) },
   ]);
-  work.set('auditLog', {
-    id: newId(),
-    boardId,
-    actorId: userId,
-    subject: 'people',
-    action,
-    title: t(`common.roles.${role}`),
-    aboutUserId: null,
-    at: work.now,
-  });
+  logAction(
+    work,
+    { boardId, actorId: userId, action },
+    t(`common.roles.${role}`),
+  );
 }

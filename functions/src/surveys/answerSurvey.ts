@@ -11,11 +11,11 @@ import { dayIn } from '@domain/time';
 import { boardAction } from '../core/action';
 import { parse } from '../core/runner';
 import { requireRoomFor, sealSurvey } from './closing';
-import { namedSurvey, requireOpen } from './target';
+import { onSurvey, requireOpen } from './guards';
 
 export const answerSurveyAction = boardAction(answerSurvey, {
+  ...onSurvey,
   allow: 'anyMember',
-  target: namedSurvey,
   audit: null,
   async run({ work, target: survey, caller, input }) {
     const { userId } = caller;

@@ -1,11 +1,9 @@
 import { deleteSurvey } from '@domain/surveys/contracts';
 import { boardAction } from '../core/action';
-import { itsTitle, namedSurvey, requireDraft } from './target';
+import { onSurvey, requireDraft } from './guards';
 
 export const deleteSurveyAction = boardAction(deleteSurvey, {
-  allow: 'admin',
-  target: namedSurvey,
-  audit: itsTitle,
+  ...onSurvey,
   run({ work, target }) {
     requireDraft(target);
     work.delete('surveys', target.id);

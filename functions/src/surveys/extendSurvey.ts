@@ -2,12 +2,10 @@ import { Refusal } from '@domain/Refusal';
 import { extendSurvey } from '@domain/surveys/contracts';
 import { t } from '@domain/text';
 import { boardAction } from '../core/action';
-import { itsTitle, namedSurvey, requireOpen } from './target';
+import { onSurvey, requireOpen } from './guards';
 
 export const extendSurveyAction = boardAction(extendSurvey, {
-  allow: 'admin',
-  target: namedSurvey,
-  audit: itsTitle,
+  ...onSurvey,
   run({ work, target, input: { closesAt } }) {
     requireOpen(target, work.now);
     if (closesAt <= target.closesAt)

@@ -12,7 +12,7 @@ import { boardAction } from '../core/action';
 import type { Work } from '../core/Work';
 import { responsesTo, sealIfDue } from './closing';
 import { completionsOf } from './opening';
-import { namedSurvey } from './target';
+import { onSurvey } from './guards';
 
 const shuffle = (texts: string[]): string[] =>
   texts
@@ -47,8 +47,7 @@ async function comparedWithLastTime(
 }
 
 export const readSurveyResultsAction = boardAction(readSurveyResults, {
-  allow: 'admin',
-  target: namedSurvey,
+  ...onSurvey,
   audit: null,
   repeatable: true,
   async run({ work, target, input }) {

@@ -1,12 +1,10 @@
 import { remindOfSurvey } from '@domain/surveys/contracts';
 import { boardAction } from '../core/action';
 import { tellThoseYetToAnswer } from './opening';
-import { itsTitle, namedSurvey, requireOpen } from './target';
+import { onSurvey, requireOpen } from './guards';
 
 export const remindOfSurveyAction = boardAction(remindOfSurvey, {
-  allow: 'admin',
-  target: namedSurvey,
-  audit: itsTitle,
+  ...onSurvey,
   async run({ work, target }) {
     requireOpen(target, work.now);
     await tellThoseYetToAnswer(work, target, 'reminder');

@@ -7,7 +7,7 @@ import { t } from '@domain/text';
 import { boardAction, namedBoard } from '../core/action';
 import { notFound } from '../core/Reader';
 import { askedUserIds, openSurvey } from './opening';
-import { requireDraft } from './target';
+import { requireDraft } from './guards';
 
 export const saveSurveyAction = boardAction(saveSurvey, {
   allow: 'admin',

@@ -5,13 +5,15 @@ import { t } from '@domain/text';
 import type { Instant } from '@domain/time';
 import type { Reader } from '../core/Reader';
 
-export const namedSurvey = (
-  reader: Reader,
-  { surveyId }: { surveyId: string },
-): Promise<Survey> => reader.require('surveys', surveyId);
-
-export const itsTitle = ({ target }: { target: Survey }): string =>
-  target.title;
+/** For an administrator's action on one survey, logged under that survey's title. */
+export const onSurvey = {
+  allow: 'admin',
+  target: (
+    reader: Reader,
+    { surveyId }: { surveyId: string },
+  ): Promise<Survey> => reader.require('surveys', surveyId),
+  audit: ({ target }: { target: Survey }): string => target.title,
+} as const;
 
 export function requireOpen(survey: Survey, now: Instant): void {
   if (surveyStatusAt(survey, now) !== 'open')
