@@ -10,6 +10,16 @@ test('a form keeps its field and its first error in view, and asks before it is 
   await page.getByRole('textbox', { name: 'Title' }).fill('Spring meeting');
   await page.getByLabel('End date').fill('2020-01-01');
 
+  await test.step('a long list starts with the present choice, and a pull closes its sheet', async () => {
+    await tap(page, 'Time zone');
+    await expect(page.getByRole('radio').first()).toBeChecked();
+    await page.getByTestId('sheet-grip').hover();
+    await page.mouse.down();
+    await page.mouse.move(160, 400, { steps: 5 });
+    await page.mouse.up();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
+
   await test.step('when a keyboard takes half of the screen', async () => {
     const link = page.getByRole('textbox', { name: 'Video link' });
     await link.click();

@@ -32,7 +32,15 @@ export function OptionSheet<Value>({
 }: OptionSheetProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const matching = options.filter(({ label, detail = '' }) =>
+  // In a long list, what was chosen leads, and stays in place while more is ticked.
+  const [leading] = useState(chosen);
+  const isLong = options.length >= SEARCH_FROM;
+  const leads = ({ value }: Option<Value>): boolean =>
+    isLong && leading.includes(value);
+  const matching = [
+    ...options.filter(leads),
+    ...options.filter(option => !leads(option)),
+  ].filter(({ label, detail = '' }) =>
     matchesSearch(`${label} ${detail}`, typed),
   );
   const [shown, showMore] = useShowMore(matching);
@@ -48,7 +56,7 @@ export function OptionSheet<Value>({
       onClose={onClose}
       footer={multiple && <Button label={t('common.done')} onPress={onClose} />}
     >
-      {options.length >= SEARCH_FROM && (
+      {isLong && (
         <SearchBox
           label={t('common.search')}
           value={typed}

@@ -2,12 +2,14 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { IconButton } from '@components/buttons/IconButton';
 import { Inline, Stack } from '@components/common/Layout';
 import { Text } from '@components/common/Text';
@@ -19,6 +21,9 @@ import { corners } from '@theme/radius';
 import { space } from '@theme/spacing';
 import { themedStyles } from '@theme/ThemeProvider';
 import { Overlay } from './Overlay';
+
+const RISE = { duration: 180 };
+const CLOSES_AFTER_PULL = 80;
 
 export type SheetProps = Pick<FieldScrollerProps, 'tries'> & {
   title: string;
@@ -42,7 +47,15 @@ export function Sheet({
   const rising = useAnimatedStyle(() => ({
     transform: [{ translateY: drop.get() }],
   }));
-  useEffect(() => drop.set(withTiming(0, { duration: 180 })), [drop]);
+  useEffect(() => drop.set(withTiming(0, RISE)), [drop]);
+  const pull = usePanGesture({
+    onUpdate: ({ translationY }) => drop.set(Math.max(0, translationY)),
+    onDeactivate: ({ translationY, canceled }) => {
+      // A form may ask first, and stay.
+      drop.set(withTiming(0, RISE));
+      if (!canceled && translationY > CLOSES_AFTER_PULL) scheduleOnRN(onClose);
+    },
+  });
 
   return (
     <Overlay label={title} placement="flex-end" onClose={onClose}>
@@ -60,6 +73,14 @@ export function Sheet({
           </Text>
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />
         </Inline>
+        <GestureDetector gesture={pull}>
+          <View
+            aria-hidden
+            collapsable={false}
+            testID="sheet-grip"
+            style={styles.grip}
+          />
+        </GestureDetector>
         <FieldScroller tries={tries}>
           <Stack style={styles.body}>{children}</Stack>
         </FieldScroller>
@@ -91,6 +112,7 @@ const useStyles = themedStyles(colors => ({
     borderRadius: corners.round,
     backgroundColor: colors.outline,
   },
+  grip: { position: 'absolute', top: 0, left: 0, right: 56, height: 56 },
   head: { paddingLeft: 20, paddingRight: space.sm, paddingVertical: space.xs },
   body: {
     paddingHorizontal: 20,
