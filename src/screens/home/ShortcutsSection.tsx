@@ -6,7 +6,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { Card } from '@components/common/Card';
 import { IconTile } from '@components/common/IconTile';
 import { Inline } from '@components/common/Layout';
@@ -45,6 +45,7 @@ export function ShortcutsSection(): ReactElement {
 const styles = StyleSheet.create({
   tile: {
     flexBasis: '30%',
+    minWidth: 90 * PixelRatio.getFontScale(),
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'flex-start',
