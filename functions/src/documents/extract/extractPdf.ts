@@ -39,25 +39,26 @@ export async function extractPdf(
   try {
     return await new Promise<Extraction>((resolve, reject) => {
       const giveUp = (): void => resolve({ fault: 'tooComplex' });
-      const runs: PackedPage[][] = [];
+      const runs = workers.map((): PackedPage[] => []);
+      let unfinished = workers.length;
       let characters = 0;
       timers.push(setTimeout(giveUp, allowedTime.perFile));
       workers.forEach((worker, part) => {
         const pageTimer = setTimeout(giveUp, allowedTime.perPage);
         timers.push(pageTimer);
         worker.on('message', (message: WorkerMessage) => {
-          if (typeof message === 'number') {
+          if ('text' in message) {
             pageTimer.refresh();
-            characters += message;
+            runs[part].push(message);
+            characters += message.text.length;
             if (characters > MAX_FILE_CHARACTERS)
               resolve({ fault: 'tooMuchText' });
-          } else if ('fault' in message) {
-            resolve(message);
+          } else if (message.fault) {
+            resolve({ fault: message.fault });
           } else {
             clearTimeout(pageTimer);
-            runs[part] = message.pages;
-            if (workers.every((_, each) => runs[each]))
-              resolve({ pages: runs.flat() });
+            unfinished -= 1;
+            if (unfinished === 0) resolve({ pages: runs.flat() });
           }
         });
         // WebAssembly's RuntimeError is how PDFium stops when a file exhausts it.

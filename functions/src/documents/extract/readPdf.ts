@@ -14,24 +14,23 @@ export type Extraction = { pages: PackedPage[] } | { fault: FileFault };
 /** Which of several equal runs of pages to read. */
 export type Share = { part: number; parts: number };
 
-/** Holds its thread until it is done; servers call `extractPdf`. */
-export async function readPdf(
+/** Hands over each page as it is read, and returns what stopped it, if anything did. */
+export async function readPages(
   bytes: Uint8Array,
-  { part, parts }: Share = { part: 0, parts: 1 },
-  onPageRead?: (characters: number) => void,
-): Promise<Extraction> {
+  { part, parts }: Share,
+  onPage: (page: PackedPage) => void,
+): Promise<FileFault | null> {
   const pdfium = await loadPdfium();
   const file = fileAccessTo(pdfium, bytes);
   let document = openDocument(pdfium, file);
   if (!document) {
     const isLocked = LOCKED_ERRORS.includes(pdfium.FPDF_GetLastError());
-    return { fault: isLocked ? 'needsPassword' : 'damaged' };
+    return isLocked ? 'needsPassword' : 'damaged';
   }
   const { pageCount } = document;
-  if (pageCount < 1) return { fault: 'damaged' };
-  if (pageCount > MAX_PAGES) return { fault: 'tooManyPages' };
+  if (pageCount < 1) return 'damaged';
+  if (pageCount > MAX_PAGES) return 'tooManyPages';
 
-  const pages: PackedPage[] = [];
   const [first, end] = [part, part + 1].map(edge =>
     Math.ceil((edge * pageCount) / parts),
   );
@@ -41,12 +40,19 @@ export async function readPdf(
       document = openDocument(pdfium, file);
     }
     const handle = document?.loadPage(index);
-    if (!handle) return { fault: 'damaged' };
+    if (!handle) return 'damaged';
     const page = readPage(pdfium, handle);
     pdfium.FPDF_ClosePage(handle);
-    if (page.text.length > MAX_PAGE_CHARACTERS) return { fault: 'tooMuchText' };
-    pages.push(packPage(page));
-    onPageRead?.(page.text.length);
+    if (page.text.length > MAX_PAGE_CHARACTERS) return 'tooMuchText';
+    onPage(packPage(page));
   }
-  return { pages };
+  return null;
+}
+
+/** Holds its thread until it is done; servers call `extractPdf`. */
+export async function readPdf(bytes: Uint8Array): Promise<Extraction> {
+  const pages: PackedPage[] = [];
+  const whole = { part: 0, parts: 1 };
+  const fault = await readPages(bytes, whole, page => pages.push(page));
+  return fault ? { fault } : { pages };
 }

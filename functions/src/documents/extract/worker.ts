@@ -1,9 +1,13 @@
 import { parentPort, workerData } from 'node:worker_threads';
-import { readPdf, type Extraction } from './readPdf';
+import type { FileFault } from '@domain/documents/fileFaults';
+import type { PackedPage } from '@domain/documents/textChunks';
+import { readPages } from './readPdf';
 
-/** The length of each page's text as it is read, and then the outcome. */
-export type WorkerMessage = number | Extraction;
+/** Each page as it is read, so that a book's text is held once, and then the outcome. */
+export type WorkerMessage = PackedPage | { fault: FileFault | null };
 
 const tell = (message: WorkerMessage): void => parentPort?.postMessage(message);
 
-void readPdf(workerData.bytes, workerData.share, tell).then(tell);
+void readPages(workerData.bytes, workerData.share, tell).then(fault =>
+  tell({ fault }),
+);
