@@ -9,14 +9,17 @@ async function main(): Promise<void> {
   const { fresh } = parseArgs({
     options: { fresh: { type: 'boolean', default: false } },
   }).values;
-  await startStack({
+  const stack = await startStack({
     fresh,
     keepData: true,
     app: 'live',
     followServerEdits: true,
   });
   setInterval(
-    () => tickSweep().catch(error => console.error(error.message)),
+    () =>
+      tickSweep().catch(
+        error => stack.isStopping() || console.error(error.message),
+      ),
     SWEEP_EVERY,
   );
   console.log(`Gavelbook is running.

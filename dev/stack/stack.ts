@@ -34,6 +34,7 @@ export interface Stack {
     Service
   >;
   stop(): Promise<void>;
+  isStopping(): boolean;
 }
 
 const bundleServers = (): Promise<unknown> =>
@@ -153,7 +154,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
     throw error;
   }
   if (options.followServerEdits) followEdits();
-  return { services, stop };
+  return { services, stop, isStopping: () => stopping !== undefined };
 }
 
 export function exitWithMessage(error: Error): never {
