@@ -5,6 +5,7 @@ import {
   type Page,
 } from '@playwright/test';
 import { appUrl, PHONE } from './chromium';
+import { followListenChannels } from './listenChannels';
 
 type Login = { email: string; password: string };
 
@@ -19,13 +20,14 @@ export const test = base.extend<{
   device(login?: Login | null, options?: BrowserContextOptions): Promise<Page>;
 }>({
   device: async ({ browser }, provide) => {
-    const pages: Page[] = [];
+    const closers: (() => Promise<void>)[] = [];
     const crashes: string[] = [];
     await provide(async (login, options) => {
       const page = await (
         await browser.newContext({ ...PHONE, ...options })
       ).newPage();
-      pages.push(page);
+      const endChannels = followListenChannels(page);
+      closers.push(() => page.context().close().then(endChannels));
       page.on('pageerror', error => crashes.push(error.stack ?? error.message));
       page.on(
         'console',
@@ -37,7 +39,7 @@ export const test = base.extend<{
       if (login) await signIn(page, login);
       return page;
     });
-    await Promise.all(pages.map(page => page.context().close()));
+    await Promise.all(closers.map(close => close()));
     expect(crashes).toEqual([]);
   },
 });
