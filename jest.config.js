@@ -4,6 +4,8 @@ const ES_MODULES =
 const PHONE_MODULES =
   '[^/]*react-native[^/]*|@react-navigation|@shopify|@sentry|@?firebase|@reduxjs|immer|react-redux|standard-navigation';
 
+const PACKAGE_TRANSFORMER = '<rootDir>/test/support/packageTransformer.js';
+
 const project = (displayName, folders, converted) => ({
   displayName,
   testMatch: folders.map(
@@ -14,7 +16,7 @@ const project = (displayName, folders, converted) => ({
 });
 
 const transform = {
-  '/node_modules/.+\\.m?js$': '<rootDir>/test/support/packageTransformer.js',
+  '/node_modules/.+\\.m?js$': PACKAGE_TRANSFORMER,
   '\\.tsx?$': 'babel-jest',
 };
 
@@ -31,7 +33,12 @@ module.exports = {
       ...project('phone', ['phone'], `${ES_MODULES}|${PHONE_MODULES}`),
       preset: '@react-native/jest-preset',
       resolver: '<rootDir>/test/phone/support/resolver.js',
-      transform: { '\\.mjs$': 'babel-jest' },
+      transform: {
+        // Large packages that need none of Babel's slow work for React Native.
+        '/node_modules/(@?firebase|@sentry/(?!react-native)[^/]+|@reduxjs|@noble)/.+\\.m?js$':
+          PACKAGE_TRANSFORMER,
+        '\\.mjs$': 'babel-jest',
+      },
       setupFiles: [
         'react-native-gesture-handler/jestSetup',
         '<rootDir>/test/phone/support/nativeModules.ts',

@@ -1,27 +1,9 @@
-import {
-  existsSync,
-  mkdirSync,
-  readdirSync,
-  readFileSync,
-  renameSync,
-  writeFileSync,
-} from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { functionUrl, HOST, PROJECT } from '../addresses';
 import { portOffset, ports, stackFolder } from './environment';
 import { Service } from './Service';
 
 export const savedDatabase = `${stackFolder}/database`;
-
-export function composeRules(): void {
-  const parts = readdirSync('rules')
-    .filter(name => name.endsWith('.rules'))
-    .map(name => readFileSync(`rules/${name}`, 'utf8'));
-  writeFileSync(
-    '.local/rules.tmp',
-    `rules_version = '2';\n\nservice cloud.firestore {\n  match /databases/{database}/documents {\n${parts.join('\n')}  }\n}\n`,
-  );
-  renameSync('.local/rules.tmp', 'firestore.rules');
-}
 
 /** The CLI takes ports only from a config file, which must sit in the project's root. */
 function writeConfig(): string {
@@ -55,7 +37,6 @@ function writeCliHome(): string {
 }
 
 export function emulatorService(keepData: boolean): Service {
-  composeRules();
   const home = writeCliHome();
   const load = existsSync(savedDatabase) ? ['--import', savedDatabase] : [];
   const save = keepData ? ['--export-on-exit', savedDatabase] : [];

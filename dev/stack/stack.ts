@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { existsSync, mkdirSync, rmSync } from 'node:fs';
 import { promisify } from 'node:util';
 import { functionUrl, HOST, urlAt } from '../addresses';
-import { composeRules, emulatorService, savedDatabase } from './emulators';
+import { emulatorService, savedDatabase } from './emulators';
 import { ports, stackFolder } from './environment';
 import { onEdit } from './onEdit';
 import { checkPrerequisites } from './prerequisites';
@@ -41,7 +41,6 @@ const bundleServers = (): Promise<unknown> =>
   run('npm', ['run', '--silent', 'bundle', '--workspaces']);
 
 function followEdits(): void {
-  onEdit(['rules'], composeRules);
   onEdit(['functions/src', 'domain', 'locales'], () =>
     bundleServers().catch(error => console.error(error.message)),
   );

@@ -7,7 +7,11 @@ interface Channel {
   targetIds: Set<number>;
 }
 
-function record(channels: Map<string, Channel>, request: Request, id: string): void {
+function record(
+  channels: Map<string, Channel>,
+  request: Request,
+  id: string,
+): void {
   const form = new URLSearchParams(request.postData() ?? '');
   const targetIds = channels.get(id)?.targetIds ?? new Set();
   for (const [name, json] of form) {
@@ -18,15 +22,35 @@ function record(channels: Map<string, Channel>, request: Request, id: string): v
   }
   const url = new URL(request.url());
   url.searchParams.set('SID', id);
-  channels.set(id, { url, targetIds, messagesSent: Number(form.get('ofs')) + Number(form.get('count')) });
+  channels.set(id, {
+    url,
+    targetIds,
+    messagesSent: Number(form.get('ofs')) + Number(form.get('count')),
+  });
 }
 
-function removeTargets({ url, messagesSent, targetIds }: Channel): Promise<Response> {
+function removeTargets({
+  url,
+  messagesSent,
+  targetIds,
+}: Channel): Promise<Response> {
   const database = url.searchParams.get('database');
-  const body = new URLSearchParams({ count: `${targetIds.size}`, ofs: `${messagesSent}` });
-  [...targetIds].forEach((removeTarget, index) => body.set(`req${index}___data__`, JSON.stringify({ database, removeTarget })));
+  const body = new URLSearchParams({
+    count: `${targetIds.size}`,
+    ofs: `${messagesSent}`,
+  });
+  [...targetIds].forEach((removeTarget, index) =>
+    body.set(
+      `req${index}___data__`,
+      JSON.stringify({ database, removeTarget }),
+    ),
+  );
   url.searchParams.set('RID', `${Number(url.searchParams.get('RID')) + 1}`);
-  return fetch(url, { method: 'POST', body, signal: AbortSignal.timeout(5000) });
+  return fetch(url, {
+    method: 'POST',
+    body,
+    signal: AbortSignal.timeout(5000),
+  });
 }
 
 /**
@@ -39,9 +63,16 @@ export function followListenChannels(page: Page): () => Promise<void> {
   page.on('response', async response => {
     const request = response.request();
     const { pathname, searchParams } = new URL(request.url());
-    if (!response.ok() || !pathname.endsWith('/Listen/channel') || !request.postData()) return;
+    if (
+      !response.ok() ||
+      !pathname.endsWith('/Listen/channel') ||
+      !request.postData()
+    )
+      return;
     // The first request learns its channel's id from the reply.
-    const id = searchParams.get('SID') ?? /"c","([^"]+)"/.exec(await response.text().catch(() => ''))?.[1];
+    const id =
+      searchParams.get('SID') ??
+      /"c","([^"]+)"/.exec(await response.text().catch(() => ''))?.[1];
     if (id) record(channels, request, id);
   });
 

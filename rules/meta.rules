@@ -1,3 +1,0 @@
-    match /meta/format {
-      allow get: if request.auth != null;
-    }
