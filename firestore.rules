@@ -464,7 +464,7 @@ function arePagesOfVersion(pages) {
       allow read: if owns(resource.data);
     }
 
-    // --- Meta
+    // --- The stored format
 
     match /meta/format {
       allow get: if request.auth != null;

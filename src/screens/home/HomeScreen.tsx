@@ -40,7 +40,11 @@ export function HomeScreen(): ReactElement {
       <Stack grow style={{ paddingLeft: left, paddingRight: right }}>
         <Scroller>
           <HomeFigures
-            daysToMeeting={next.data ? daysUntil(next.data.startAt, now) : null}
+            daysToMeeting={
+              next.data
+                ? daysUntil(next.data.startedAt ?? next.data.startAt, now)
+                : null
+            }
             open={open}
             overdue={overdue}
           />
