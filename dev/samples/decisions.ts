@@ -150,9 +150,7 @@ async function registerInterests(): Promise<void> {
 }
 
 export async function sampleDecisions(): Promise<void> {
-  await Promise.all([
-    replayLastMeeting(),
-    prepareNextMeeting().then(circulateWrittenResolution),
-    registerInterests(),
-  ]);
+  await replayLastMeeting();
+  await prepareNextMeeting().then(circulateWrittenResolution);
+  await registerInterests();
 }

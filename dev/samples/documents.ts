@@ -55,28 +55,27 @@ async function haldenPapers(): Promise<void> {
   };
   const withLeaders = { ...forNext, visibleToLeaders: true };
 
-  await Promise.all([
-    publish(reservedMatters, { folderId: governance, visibleToLeaders: true }),
-    publish(halfYearResults, {
-      ...withLeaders,
-      meetingId: await meetingTitled(TITLES.lastMeeting),
-    }),
-    publish(executivePay, {
-      folderId: remuneration,
-      accessCommitteeIds: [COMMITTEES.remuneration],
-    }),
-    publish(budget(false), withLeaders),
-  ]);
-  await Promise.all([
-    publish(auditFindings, {
-      folderId: audit,
-      meetingId: await meetingTitled(TITLES.auditMeeting),
-      accessCommitteeIds: [COMMITTEES.audit],
-    }),
-    publish(chiefExecutiveReport, withLeaders),
-    publish(quayCase, forNext),
-    publish(budget(true), withLeaders),
-  ]);
+  await publish(reservedMatters, {
+    folderId: governance,
+    visibleToLeaders: true,
+  });
+  await publish(halfYearResults, {
+    ...withLeaders,
+    meetingId: await meetingTitled(TITLES.lastMeeting),
+  });
+  await publish(executivePay, {
+    folderId: remuneration,
+    accessCommitteeIds: [COMMITTEES.remuneration],
+  });
+  await publish(budget(false), withLeaders);
+  await publish(auditFindings, {
+    folderId: audit,
+    meetingId: await meetingTitled(TITLES.auditMeeting),
+    accessCommitteeIds: [COMMITTEES.audit],
+  });
+  await publish(chiefExecutiveReport, withLeaders);
+  await publish(quayCase, forNext);
+  await publish(budget(true), withLeaders);
 }
 
 async function brightwaterPapers(): Promise<void> {
@@ -90,5 +89,6 @@ async function brightwaterPapers(): Promise<void> {
 }
 
 export async function sampleDocuments(): Promise<void> {
-  await Promise.all([haldenPapers(), brightwaterPapers()]);
+  await haldenPapers();
+  await brightwaterPapers();
 }

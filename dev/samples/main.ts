@@ -12,13 +12,15 @@ import { sampleReader } from './reader';
 import { sampleSurveys } from './surveys';
 import { sampleTravel } from './travel';
 
-/** Each of these steps uses what the one before it made. */
+/** Only steps that share no records run together, since the emulator takes two seconds over each lock conflict. */
 async function sampleBusiness(): Promise<void> {
   await sampleMeetings();
   await Promise.all([sampleDocuments(), sampleTravel()]);
   await Promise.all([sampleAgendas(), sampleReader()]);
-  await Promise.all([sampleActionItems(), sampleDecisions()]);
-  await Promise.all([sampleMinutes(), sampleDiscussion()]);
+  await sampleActionItems();
+  await sampleDecisions();
+  await sampleMinutes();
+  await sampleDiscussion();
 }
 
 async function main(): Promise<void> {
