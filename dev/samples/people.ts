@@ -3,11 +3,8 @@ import { createPerson, createStaffedBoard } from '../fixtures/people';
 import { as, BRIGHTWATER, COMMITTEES, HALDEN, PEOPLE } from './cast';
 
 export async function samplePeople(): Promise<void> {
-  await Promise.all(
-    Object.entries(PEOPLE).map(([id, person]) =>
-      createPerson({ id, ...person }),
-    ),
-  );
+  for (const [id, person] of Object.entries(PEOPLE))
+    await createPerson({ id, ...person });
   await createStaffedBoard({
     board: HALDEN,
     members: [

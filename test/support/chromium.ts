@@ -13,7 +13,12 @@ export const PHONE = {
 export function chromiumOptions() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    findOnPath('chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome');
+    findOnPath(
+      'chromium-headless-shell',
+      'chromium',
+      'chromium-browser',
+      'google-chrome',
+    );
   if (!executablePath)
     throw new Error(
       'Chromium is not on PATH. Install it, or set CHROMIUM_PATH.',
