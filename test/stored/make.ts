@@ -42,6 +42,8 @@ async function recordsSince(start: number) {
         .filter(
           ({ createTime }) => name === 'meta' || createTime.toMillis() >= start,
         )
+        // Newest first, since a waiting mail needs its notice.
+        .sort((a, b) => b.createTime.toMillis() - a.createTime.toMillis())
         .slice(0, LOGS.includes(name) ? KEPT_OF_A_LOG : undefined)
         .map(record => [record.ref.path, record.data()]),
     );
