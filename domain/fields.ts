@@ -76,18 +76,21 @@ export const wallTime = z
   .string(t('validation.dateTime'))
   .refine(isWallTime, t('validation.dateTime'));
 
-/** As a number, or as typed into a text field. */
+const TYPED_DIGITS = /^(\d+|\d{1,3}([,\s]\d{3})+)$/;
+
+/** As a number, or as typed into a text field: `1300`, `1,300` or `1 300`. */
 export function wholeNumber(
   min: number,
   max: number,
 ): z.ZodType<number, number | string> {
   const error = t('validation.wholeNumber', { min, max });
-  return z
-    .union(
-      [z.number(), z.string().trim().regex(/^\d+$/, error).transform(Number)],
-      error,
-    )
-    .pipe(z.int(error).min(min, error).max(max, error));
+  return z.preprocess(
+    (value: number | string) =>
+      typeof value === 'string' && TYPED_DIGITS.test(value.trim())
+        ? Number(value.replace(/\D/g, ''))
+        : value,
+    z.int(error).min(min, error).max(max, error),
+  );
 }
 
 /** For a schema's transform: the moment that a field's wall time means, or an error under that field. */

@@ -123,7 +123,7 @@ export const documents = {
       'This PDF is cut short: its end is missing. Save or download it again.',
     damaged: 'This PDF is damaged and cannot be opened. Save it again.',
     needsPassword: 'This PDF needs a password. Save a copy without one.',
-    tooManyPages: 'This PDF has more than {{pages}} pages. Split it.',
+    tooManyPages: 'This PDF has more than {{pages, number}} pages. Split it.',
     tooMuchText:
       'This PDF holds too much text, on one page or in all. Split it.',
     tooComplex:

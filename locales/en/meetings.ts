@@ -93,6 +93,8 @@ export const meetings = {
       question: 'Start the meeting now?',
       message:
         'RSVPs close and the agenda’s clock starts. The meeting can then no longer be moved or cancelled.',
+      earlyMessage:
+        'It is not due to start until {{start}}. $t(meetings.steps.start.message)',
       done: 'Meeting started',
     },
     end: {

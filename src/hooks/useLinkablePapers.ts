@@ -2,7 +2,7 @@ import type { Paper } from '@domain/documents/records';
 import { useList } from './useLive';
 import { useMembership } from './useSession';
 
-/** The papers uploaded for a meeting, which load at once, and then the board's others, newest first. */
+/** The papers uploaded for a meeting, by title, and then the board's others, newest first. */
 export function useLinkablePapers(meetingId: string | null): Paper[] {
   const { boardId } = useMembership();
   const papers = {
@@ -20,5 +20,8 @@ export function useLinkablePapers(meetingId: string | null): Paper[] {
   const others = all
     .filter(paper => !own.some(({ id }) => id === paper.id))
     .sort((a, b) => b.publishedAt - a.publishedAt);
-  return [...own, ...others].filter(paper => !paper.withdrawn);
+  const byTitle = [...own].sort((a, b) =>
+    a.title.localeCompare(b.title, undefined, { numeric: true }),
+  );
+  return [...byTitle, ...others].filter(paper => !paper.withdrawn);
 }

@@ -22,7 +22,7 @@ export interface SchemaForm<
   Values extends FieldValues,
 > extends UseFormReturn<Values> {
   submit(): Promise<void>;
-  /** Why the last try failed. What was typed stays as it is. */
+  /** Why the last try failed, until a value changes. What was typed stays as it is. */
   failure: string | null;
   saving: boolean;
   tries: number;
@@ -67,6 +67,16 @@ export function useSchemaForm<Values extends FieldValues, Parsed, Result>({
   useEffect(() => {
     if (outcome) finish(outcome.result);
   }, [outcome]);
+
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: () => setFailure(null),
+      }),
+    [subscribe],
+  );
 
   const caughtUpWith = useRef(defaults);
   function takeInOthersChanges(): void {

@@ -108,6 +108,7 @@ export interface Namesakes {
   /** Undefined until it has been looked up. */
   known(title: string): Paper | null | undefined;
   lookUp(title: string): Promise<Paper | null>;
+  forget(): void;
 }
 
 /** The papers of which files with these titles would become the next versions. */
@@ -144,5 +145,6 @@ export function useNamesakes(titles: string[]): Namesakes {
   return {
     known: title => found.get(titleKey(title)),
     lookUp: title => fetchPaperTitled(services, boardId, title),
+    forget: () => setFound(new Map()),
   };
 }

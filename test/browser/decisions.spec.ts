@@ -46,7 +46,7 @@ test('a written resolution is withdrawn, reissued, carried, found in the registe
     'Wording',
     'That the warehouse be leased for five years.',
   );
-  await tap(secretary, 'Save draft');
+  await tap(secretary, 'Save as draft');
   await expect(secretary.getByTestId('field-deadline')).toContainText(
     'A written resolution needs a deadline.',
   );
@@ -54,7 +54,7 @@ test('a written resolution is withdrawn, reissued, carried, found in the registe
     .getByLabel('Deadline date')
     .fill(`${new Date().getFullYear() + 1}-06-01`);
   await secretary.getByLabel('Deadline time').fill('17:00');
-  await tap(secretary, 'Save draft');
+  await tap(secretary, 'Save as draft');
   await tapAndConfirm(secretary, 'Open the vote');
   await openTab(director, 'More');
   await tap(director, /^Resolutions/);
@@ -141,7 +141,7 @@ test('a meeting takes its roll call, a director steps aside, and a show of hands
   await tap(secretary, /Crane tender/);
   await tap(secretary, 'Add resolution');
   await type(secretary, 'Wording', 'That the lowest tender be accepted.');
-  await tap(secretary, 'Save draft');
+  await tap(secretary, 'Save as draft');
   await tapAndConfirm(secretary, 'Open the vote');
 
   await tap(director, /Your vote is needed/);

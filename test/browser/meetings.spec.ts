@@ -249,7 +249,7 @@ test('an agenda is written, dragged into order and run, and a second browser fol
     }
     await tap(admin, 'Strategy meeting');
     await tap(admin, 'Duplicate');
-    await tap(admin, 'Save draft');
+    await tap(admin, 'Save as draft');
     await expect(button(admin, 'Publish and invite')).toBeVisible();
     await expect(titles(admin)).toHaveText(['Risk', 'Welcome', 'Controls']);
   });

@@ -63,7 +63,7 @@ test('a secretary and three directors hold a meeting, and its approved minutes a
     await tap(secretary, /Supplier contract/);
     await tap(secretary, 'Add resolution');
     await box(secretary, 'Wording').fill('That the contract go to Birch.');
-    await tap(secretary, 'Save draft');
+    await tap(secretary, 'Save as draft');
     await tapAndConfirm(secretary, 'Open the vote');
     for (const director of [max, audrey]) {
       await tap(director, /Your vote is needed/);

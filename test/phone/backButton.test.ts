@@ -1,5 +1,5 @@
 import { renderHook } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { useBackButton } from '@screens/shared/useBackButton';
 
 let mockFocused = true;
@@ -8,6 +8,7 @@ jest.mock('@react-navigation/native', () => ({
 }));
 
 test('Android’s back button ends a mode only on the screen in front', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   const listeners = new Set<() => unknown>();
   jest
     .spyOn(BackHandler, 'addEventListener')

@@ -7,6 +7,7 @@ import {
 } from '@domain/meetings/contracts';
 import type { Meeting } from '@domain/meetings/records';
 import type { MeetingStep } from '@domain/meetings/status';
+import { formatInstant, HOUR } from '@domain/time';
 import { useTask } from '@hooks/useAction';
 import { useServices } from '@hooks/useServices';
 
@@ -29,6 +30,10 @@ export function useMeetingStep(meeting: Meeting): {
   function messageFor(step: MeetingStep): string {
     if (step === 'publish' && meeting.startAt <= clock.now())
       return t('meetings.startsInPast.message');
+    if (step === 'start' && meeting.startAt > clock.now() + HOUR)
+      return t('meetings.steps.start.earlyMessage', {
+        start: formatInstant(meeting.startAt, 'dateTime'),
+      });
     if (step === 'cancel' && meeting.status === 'draft')
       return t('meetings.steps.cancel.draftMessage');
     return t(`meetings.steps.${step}.message`);

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** While a screen is in some mode, Android's back button ends that and not the screen. */
 export function useBackButton(inMode: boolean, endMode: () => void): void {
-  const listening = useIsFocused() && inMode;
+  const listening = useIsFocused() && inMode && Platform.OS === 'android';
   const end = useEffectEvent(endMode);
   useEffect(() => {
     if (!listening) return;

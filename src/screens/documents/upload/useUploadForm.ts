@@ -131,6 +131,14 @@ export function useUploadForm(
     question: exposure.question,
     add(files) {
       const isReplacement = entries.length + files.length === 1;
+      // Published files leave the list, so that a new file can take one's title.
+      const published = entries.filter(
+        ({ state }) => state.phase === 'published',
+      );
+      if (published.length > 0) {
+        list.remove(published.map(({ index }) => index));
+        namesakes.forget();
+      }
       list.append(
         files.map(file => ({
           key: uploads.add(file),
