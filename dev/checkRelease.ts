@@ -3,6 +3,8 @@ import { readdirSync } from 'node:fs';
 import { dependencies } from '../package.json';
 import { buildReleaseBundle } from './releaseBundle';
 
+const UNSHIPPED = /^(dev|test|bench|functions)\/|react-native-web\/|pdfjs-dist/;
+
 function unlinkedLibraries(): string[] {
   const linked = JSON.parse(
     execFileSync('node_modules/.bin/react-native', ['config'], {
@@ -22,22 +24,25 @@ function unlinkedLibraries(): string[] {
     );
 }
 
-const faults = unlinkedLibraries().map(
-  name => `${name} is not linked on both platforms`,
-);
-
-for (const platform of ['android', 'ios'] as const) {
-  const { sourceFiles, bytecodeMegabytes } = buildReleaseBundle(platform);
+async function bundleFaults(platform: 'android' | 'ios'): Promise<string[]> {
+  const { sourceFiles } = await buildReleaseBundle(platform, '-O0');
   console.log(
-    `${platform}: ${sourceFiles.length} modules, ${bytecodeMegabytes.toFixed(1)} MB of bytecode`,
+    `${platform}: ${sourceFiles.length} modules bundled and compiled`,
   );
   if (!sourceFiles.includes('App.tsx'))
-    faults.push(`The ${platform} bundle does not list App.tsx`);
-  const strays = sourceFiles.filter(file =>
-    /^(dev|test|bench|functions)\/|react-native-web\/|pdfjs-dist/.test(file),
-  );
-  faults.push(...strays.map(file => `The ${platform} bundle holds ${file}`));
+    return [`The ${platform} bundle does not list App.tsx`];
+  return sourceFiles
+    .filter(file => UNSHIPPED.test(file))
+    .map(file => `The ${platform} bundle holds ${file}`);
 }
 
-faults.forEach(fault => console.error(fault));
-process.exitCode = faults.length > 0 ? 1 : 0;
+async function main(): Promise<void> {
+  const faults = [
+    unlinkedLibraries().map(name => `${name} is not linked on both platforms`),
+    ...(await Promise.all([bundleFaults('android'), bundleFaults('ios')])),
+  ].flat();
+  faults.forEach(fault => console.error(fault));
+  process.exitCode = faults.length > 0 ? 1 : 0;
+}
+
+void main();

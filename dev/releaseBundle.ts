@@ -1,7 +1,9 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { relative } from 'node:path';
+import { promisify } from 'node:util';
 
+const run = promisify(execFile);
 const FOLDER = '.local/release';
 const HERMES = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`;
 
@@ -10,14 +12,17 @@ export interface ReleaseBundle {
   bytecodeMegabytes: number;
 }
 
-/** Bundles index.js with Metro and compiles it with Hermes, as a store build does. */
-export function buildReleaseBundle(platform: 'android' | 'ios'): ReleaseBundle {
+/** Bundles index.js with Metro and compiles it with Hermes. A store build uses `-O`, which takes seven times as long as `-O0`. */
+export async function buildReleaseBundle(
+  platform: 'android' | 'ios',
+  optimisation: '-O' | '-O0',
+): Promise<ReleaseBundle> {
   const bundle = `${FOLDER}/${platform}.js`;
   mkdirSync(FOLDER, { recursive: true });
   const options = `bundle --entry-file index.js --dev false --minify false --platform ${platform} --bundle-output ${bundle} --sourcemap-output ${bundle}.map`;
-  execFileSync('node_modules/.bin/react-native', options.split(' '));
-  execFileSync(HERMES, [
-    '-O',
+  await run('node_modules/.bin/react-native', options.split(' '));
+  await run(HERMES, [
+    optimisation,
     '-w',
     '-emit-binary',
     '-output-source-map',
