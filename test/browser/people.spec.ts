@@ -114,6 +114,8 @@ test('a director gains boards by code, signed out or in, and a lost phone loses 
     ),
   );
   const { member } = alder;
+  // Birch's own member has the same name.
+  await birch.seat(birch.member, { status: 'removed' });
   const phone = await device();
   await enterCode(phone, await invited(birch, member.email));
   await expect(shown(phone, /You have joined Birch Board/)).toBeVisible();

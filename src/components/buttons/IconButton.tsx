@@ -44,9 +44,11 @@ export function IconButton({
       style={[styles.disc, { backgroundColor: colors[fill] }]}
     >
       <Icon glyph={icon} color={ink} />
-      <View style={styles.corner}>
-        <CountBubble count={unread} />
-      </View>
+      {unread > 0 && (
+        <View style={styles.corner}>
+          <CountBubble count={unread} />
+        </View>
+      )}
     </Tappable>
   );
 }
