@@ -31,6 +31,9 @@ async function passes(tool, ...args) {
   return code === 0;
 }
 
+const jestPasses = (...projects) =>
+  passes('jest', '--runInBand', '--forceExit', '--selectProjects', ...projects);
+
 async function everyQueryHasItsIndex() {
   const used = await indexesUsedOn(ports.firestore);
   const faults = indexFaults(used, declaredIndexes);
@@ -61,14 +64,11 @@ async function main() {
 
   process.exitCode = 1;
   const results = [
-    await passes('jest', '--selectProjects', 'unit', 'phone', '--forceExit'),
-    await passes(
-      'jest',
-      '--selectProjects',
-      'server',
-      '--runInBand',
-      '--forceExit',
-    ),
+    ...(await Promise.all([
+      jestPasses('unit', 'phone', 'rules'),
+      // These stop servers and move the clock, so nothing else may use the sample project meanwhile.
+      jestPasses('server'),
+    ])),
     await passes('playwright', 'test'),
     await everyQueryHasItsIndex().catch(console.error),
   ];
