@@ -4,6 +4,7 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 import { openFirebase } from '@services/firebase.service';
 import type { FirebaseHandles } from '@typings/platform';
 import { functionUrl, HOST, PROJECT, urlAt, type Ports } from './addresses';
+import { askingAgainIfMissing } from './askingAgainIfMissing';
 
 export function emulatedFirebase(
   ports: Ports,
@@ -20,5 +21,9 @@ export function emulatedFirebase(
   });
   connectFirestoreEmulator(handles.firestore, HOST, ports.firestore);
   connectFunctionsEmulator(handles.functions, HOST, ports.functions);
-  return { ...handles, clockUrl: functionUrl(ports, 'clock') };
+  return {
+    ...handles,
+    clockUrl: functionUrl(ports, 'clock'),
+    listenToRecord: askingAgainIfMissing(handles.listenToRecord),
+  };
 }

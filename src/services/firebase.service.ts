@@ -1,6 +1,11 @@
 import { initializeApp } from 'firebase/app';
 import { initializeAuth, type Persistence } from 'firebase/auth';
-import { initializeFirestore, memoryLocalCache } from 'firebase/firestore';
+import {
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+  onSnapshot,
+} from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import type { FirebaseHandles } from '@typings/platform';
 import type { HostAccess } from '../../file-host/clients/hostFileStore';
@@ -14,8 +19,13 @@ export function openFirebase(
   const functions = getFunctions(app);
   return {
     auth: initializeAuth(app, { persistence }),
-    // The SDK has no disk cache on phones; the app saves what it reads itself.
-    firestore: initializeFirestore(app, { localCache: memoryLocalCache() }),
+    // The app saves and purges what it reads itself, so the SDK holds only what is listened to.
+    firestore: initializeFirestore(app, {
+      localCache: memoryLocalCache({
+        garbageCollector: memoryEagerGarbageCollector(),
+      }),
+    }),
+    listenToRecord: onSnapshot,
     functions,
     clockUrl: `https://${functions.region}-${project.projectId}.cloudfunctions.net/clock`,
   };

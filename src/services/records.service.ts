@@ -82,7 +82,7 @@ function dataOf(snapshot: DocumentSnapshot | QuerySnapshot): SourceData {
 
 /** The app's only door to Firestore. */
 export function createRecords(
-  { firestore, auth }: FirebaseHandles,
+  { firestore, auth, listenToRecord }: FirebaseHandles,
   store: AppStore,
 ): Records {
   let refreshing: Promise<void> | null = null;
@@ -165,7 +165,7 @@ export function createRecords(
         if (!snapshot.metadata.fromCache) onData(dataOf(snapshot));
       };
       return 'id' in source
-        ? onSnapshot(
+        ? listenToRecord(
             referenceOf(source.collection, source.id, source.parentId),
             options,
             next,

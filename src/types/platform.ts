@@ -1,5 +1,10 @@
 import type { Auth } from 'firebase/auth';
-import type { Firestore } from 'firebase/firestore';
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Firestore,
+  SnapshotListenOptions,
+} from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 import type { ComponentType } from 'react';
 import type { Downloads, FileStore, LocalFile, PickedFile } from './files';
@@ -13,6 +18,13 @@ export interface FirebaseHandles {
   functions: Functions;
   /** The address of the `clock` function. */
   clockUrl: string;
+  /** The SDK's `onSnapshot`. */
+  listenToRecord(
+    reference: DocumentReference,
+    options: SnapshotListenOptions,
+    onNext: (snapshot: DocumentSnapshot) => void,
+    onError: (error: Error) => void,
+  ): () => void;
 }
 
 /** Synchronous, so that saved data is on screen in the first frame. `set` throws when the device is full. */
