@@ -8,6 +8,7 @@ import type { Live } from '@typings/live';
 import type { ListSource } from '@typings/source';
 import { allLive } from '@utils/live';
 import { useList, useLists, useRecords } from './useLive';
+import { useUnsent } from './useOutbox';
 import { useMembership } from './useSession';
 
 const ownAnnotations = (
@@ -79,9 +80,11 @@ export interface VersionNotes {
 export function useVersionNotes(version: Version): VersionNotes {
   const { userId } = useMembership();
   const { own, shared, authors } = useNoteRecords([version]);
+  const unsent = useUnsent('annotations');
   const notes = useMemo(() => {
     const all = [
-      ...(own.data?.[0] ?? []),
+      // The connection may have dropped after the paper arrived and before its notes did.
+      ...(own.data?.[0] ?? unsent.map(({ record }) => record as Annotation)),
       ...(shared.data?.[0] ?? []).filter(note => note.userId !== userId),
     ]
       .filter(note => note.versionId === version.id && !note.deleted)
@@ -91,7 +94,7 @@ export function useVersionNotes(version: Version): VersionNotes {
     );
     all.forEach(note => byPage.get(note.page)?.push(note));
     return { all, byPage };
-  }, [own.data, shared.data, userId, version.id]);
+  }, [own.data, shared.data, unsent, userId, version.id]);
 
   return {
     ...notes,

@@ -35,6 +35,12 @@ test('acceptance 7: a note made offline survives a restart, syncs, and appears o
   await addNote(phone, 'Ask about the pension deficit');
   await expect(shown(phone, '1 unsent')).toBeVisible();
 
+  // As if the connection had dropped before the paper's list of notes arrived.
+  await phone.evaluate(() =>
+    Object.keys(localStorage)
+      .filter(key => key.includes('/records/annotations/'))
+      .forEach(key => localStorage.removeItem(key)),
+  );
   await phone.reload();
   await openInBook(phone);
   await tap(phone, 'All notes');
