@@ -1,10 +1,4 @@
-import {
-  useDeferredValue,
-  useEffect,
-  useEffectEvent,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Box } from '@domain/documents/pageText';
 import { boundsOf } from '@domain/reader/geometry';
@@ -29,6 +23,8 @@ import { StageTags } from './StageTags';
 import type { OpenSheet } from './ViewerSheets';
 
 const NONE: never[] = [];
+/** The tray waits this long, so that it is built while the renderer works on the first page. */
+const RENDERERS_START = 80;
 
 export type DeskProps = {
   place: ReadingPlace;
@@ -60,8 +56,11 @@ export function Desk({
   const [shownKey, setShownKey] = useState('');
   const [failedKey, setFailedKey] = useState('');
   const [trayHidden, setTrayHidden] = useState(false);
-  // The tray is built while the renderer is already at work on the first page.
-  const trayDue = useDeferredValue(true, false);
+  const [trayDue, setTrayDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setTrayDue(true), RENDERERS_START);
+    return () => clearTimeout(timer);
+  }, []);
   const watermark = useWatermark();
   const zoom = useZoom(key, useFittedPage(place, stage), stage);
   const marking = useMarking({
