@@ -4,7 +4,7 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 import { openFirebase } from '@services/firebase.service';
 import type { FirebaseHandles } from '@typings/platform';
 import { functionUrl, HOST, PROJECT, urlAt, type Ports } from './addresses';
-import { askingAgainIfMissing } from './askingAgainIfMissing';
+import { askingAgainIfEmpty } from './askingAgainIfEmpty';
 
 export function emulatedFirebase(
   ports: Ports,
@@ -24,6 +24,6 @@ export function emulatedFirebase(
   return {
     ...handles,
     clockUrl: functionUrl(ports, 'clock'),
-    listenToRecord: askingAgainIfMissing(handles.listenToRecord),
+    listen: askingAgainIfEmpty(handles.listen),
   };
 }

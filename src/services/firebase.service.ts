@@ -25,7 +25,7 @@ export function openFirebase(
         garbageCollector: memoryEagerGarbageCollector(),
       }),
     }),
-    listenToRecord: onSnapshot,
+    listen: onSnapshot as FirebaseHandles['listen'],
     functions,
     clockUrl: `https://${functions.region}-${project.projectId}.cloudfunctions.net/clock`,
   };

@@ -7,7 +7,6 @@ import {
   getDocFromServer,
   getDocsFromServer,
   limit,
-  onSnapshot,
   orderBy,
   query,
   runTransaction,
@@ -82,7 +81,7 @@ function dataOf(snapshot: DocumentSnapshot | QuerySnapshot): SourceData {
 
 /** The app's only door to Firestore. */
 export function createRecords(
-  { firestore, auth, listenToRecord }: FirebaseHandles,
+  { firestore, auth, listen }: FirebaseHandles,
   store: AppStore,
 ): Records {
   let refreshing: Promise<void> | null = null;
@@ -164,14 +163,11 @@ export function createRecords(
         // The SDK's memory cache may hold only part of the answer.
         if (!snapshot.metadata.fromCache) onData(dataOf(snapshot));
       };
-      return 'id' in source
-        ? listenToRecord(
-            referenceOf(source.collection, source.id, source.parentId),
-            options,
-            next,
-            onError,
-          )
-        : onSnapshot(queryOf(source), options, next, onError);
+      const target =
+        'id' in source
+          ? referenceOf(source.collection, source.id, source.parentId)
+          : queryOf(source);
+      return listen(target, options, next, onError);
     },
     async fetchOne<Name extends CollectionName>(source: RecordSource<Name>) {
       try {

@@ -3,6 +3,8 @@ import type {
   DocumentReference,
   DocumentSnapshot,
   Firestore,
+  Query,
+  QuerySnapshot,
   SnapshotListenOptions,
 } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
@@ -19,10 +21,10 @@ export interface FirebaseHandles {
   /** The address of the `clock` function. */
   clockUrl: string;
   /** The SDK's `onSnapshot`. */
-  listenToRecord(
-    reference: DocumentReference,
+  listen(
+    target: DocumentReference | Query,
     options: SnapshotListenOptions,
-    onNext: (snapshot: DocumentSnapshot) => void,
+    onNext: (snapshot: DocumentSnapshot | QuerySnapshot) => void,
     onError: (error: Error) => void,
   ): () => void;
 }

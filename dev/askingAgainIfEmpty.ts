@@ -1,26 +1,27 @@
 import type { FirebaseHandles } from '@typings/platform';
 
-type Listen = FirebaseHandles['listenToRecord'];
+type Listen = FirebaseHandles['listen'];
 
 const ASK_AGAIN_AFTER = 10_000;
 
 /**
- * Unlike Firestore, its emulator can report a moment as complete while an earlier write is
- * still on its way. The SDK then discards the new record as outdated, and holds it to be
- * missing for as long as the listener lives. So a listener that finds nothing starts afresh.
+ * Unlike Firestore, its emulator can keep a new record from a listener for good: it misses a
+ * write made as the listener starts, or announces one so late that the SDK discards it.
+ * So a listener that finds nothing starts afresh.
  */
-export const askingAgainIfMissing =
+export const askingAgainIfEmpty =
   (listen: Listen): Listen =>
-  (reference, options, onNext, onError) => {
+  (target, options, onNext, onError) => {
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     function start(): () => void {
       return listen(
-        reference,
+        target,
         options,
         snapshot => {
           clearTimeout(timer);
-          if (!snapshot.exists()) timer = setTimeout(restart, ASK_AGAIN_AFTER);
+          if ('docs' in snapshot ? snapshot.empty : !snapshot.exists())
+            timer = setTimeout(restart, ASK_AGAIN_AFTER);
           onNext(snapshot);
         },
         error => {
